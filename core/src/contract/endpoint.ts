@@ -1,0 +1,34 @@
+import type { z } from 'zod';
+
+export type Role = 'helper' | 'agent';
+
+/** Who may call. "signedIn" is either role. */
+export type Audience = 'open' | 'signedIn' | Role | 'household';
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  /** Under /api, with ":name" for each of `params`. */
+  path: string;
+  audience: Audience;
+  summary: string;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** An allow-list: the server sends no field that is not named here. */
+  answer: z.ZodType;
+}
+
+export const apiPrefix = '/api';
+export const serverTimeHeader = 'x-server-time';
+
+export const endpoint = <const E extends Endpoint>(definition: E) => definition;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller passes. */
+export type RequestOf<E extends Endpoint> = { [P in Part & keyof E]: z.input<E[P]> };
+
+/** What the server's handler gets, after trimming and normalising. */
+export type ParsedRequestOf<E extends Endpoint> = { [P in Part & keyof E]: z.output<E[P]> };
+
+export type AnswerOf<E extends Endpoint> = z.output<E['answer']>;

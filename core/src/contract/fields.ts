@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { normalisePhone } from '../rules/phone';
+import { isInSouthAfrica } from '../rules/south-africa';
+
+export const id = z.uuid('Must be a UUID');
+export const idParams = z.object({ id });
+
+/** The answer of a call that has nothing to tell. */
+export const done = z.object({});
+
+/** An instant in an answer. The server wrote it, so its form is not checked again. */
+export const instant = z.string().meta({ format: 'date-time' });
+
+export const instantInput = z.iso
+  .datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+  .transform((typed) => new Date(typed))
+  .refine((date) => date.getUTCFullYear() >= 2000 && date.getUTCFullYear() < 2200, {
+    error: 'Must be between the years 2000 and 2199',
+  });
+
+// PostgreSQL cannot store NUL or half a surrogate pair.
+const unstorable = /[\0\ud800-\udfff]/u;
+
+/** Text that a person typed, trimmed. */
+export const text = (min: number, max: number) =>
+  z
+    .string()
+    .trim()
+    .min(min)
+    .max(max)
+    .refine((typed) => !unstorable.test(typed), 'Holds a character that cannot be stored');
+
+export const personName = text(1, 50)
+  .regex(/^\p{L}[\p{L}\p{M}\s'’.-]*$/u, 'Must be a name, in letters')
+  .overwrite((typed) => typed.replace(/\s+/g, ' '));
+
+export const phone = z
+  .string()
+  .max(40)
+  .transform(normalisePhone)
+  .pipe(z.string('Must be a South African cellphone number, such as 082 123 4567'));
+
+export const oneTimeCode = z
+  .string()
+  .max(20)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Must be six digits');
+
+export const latitude = z.number().min(-90).max(90);
+export const longitude = z.number().min(-180).max(180);
+
+/** A check for an object that holds a position in these two fields. */
+export function inSouthAfrica<Key extends string>(latField: Key, lngField: Key) {
+  return z.refine<Partial<Record<Key, number>>>(
+    ({ [latField]: lat, [lngField]: lng }) =>
+      lat === undefined || lng === undefined ? lat === lng : isInSouthAfrica({ lat, lng }),
+    { path: [latField], error: `${latField} and ${lngField} must be a place in South Africa` }
+  );
+}
+
+/** Keyset paging over (time, id). Clients pass it back unread. */
+export const cursor = z
+  .string()
+  .regex(/^\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'Must be the nextCursor of a page')
+  .transform((typed) => ({ at: new Date(parseInt(typed, 10)), id: typed.slice(-36) }));
+
+export type Cursor = z.output<typeof cursor>;
+
+export const toCursor = (at: Date | string, rowId: string) => `${new Date(at).getTime()}_${rowId}`;
+
+export const pageQuery = z.object({
+  cursor: z
+    .string()
+    .transform((typed) => typed || undefined)
+    .pipe(cursor.optional())
+    .optional(),
+});

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { id } from './fields';
+import { offer } from './offers';
+
+/** Sockets sign in with the subprotocols [socketProtocol, accessToken], which keeps tokens out of URLs. */
+export const socketProtocol = 'bearer';
+
+/** The server closes a socket with this code when its sign-in has ended. */
+export const signedOutCloseCode = 4401;
+
+/** An idle socket hears `{ type: "beat" }` this often, so longer silence means it is dead. */
+export const socketBeatSeconds = 45;
+
+/** Her one socket while the app is open. Only the server speaks on it. */
+export const livePath = '/live';
+
+/** Something of hers changed, so the app reads it again. */
+export const staleTopics = [
+  'me',
+  'offers',
+  'jobs',
+  'wallet',
+  'alerts',
+  'reports',
+  'support',
+] as const;
+export type StaleTopic = (typeof staleTopics)[number];
+
+export const liveEvent = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('beat') }),
+  z.object({ type: z.literal('offer.new'), offer }),
+  z.object({ type: z.literal('offer.gone'), offerId: id }),
+  z.object({ type: z.literal('stale'), topics: z.array(z.enum(staleTopics)) }),
+]);
+export type LiveEvent = z.output<typeof liveEvent>;

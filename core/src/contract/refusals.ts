@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { accountRefusals, generalRefusals } from './refusals/general';
+import { offerPostingRefusals, offerRefusals } from './refusals/offers';
+
+type RefusalTable = Record<string, readonly [status: number, message: string]>;
+
+/** What the app can be told. It has words for each, in every language. */
+export const appRefusals = {
+  ...generalRefusals,
+  ...accountRefusals,
+  ...offerRefusals,
+} satisfies RefusalTable;
+
+/** With those that only households and staff can meet. */
+export const refusals = {
+  ...appRefusals,
+  ...offerPostingRefusals,
+} satisfies RefusalTable;
+
+export type AppRefusalCode = keyof typeof appRefusals;
+export type RefusalCode = keyof typeof refusals;
+
+export const refusalBody = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** Values for the words, such as `retryAfterSeconds`, `field` or `jobId`. */
+  details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
+export type RefusalBody = z.output<typeof refusalBody>;
