@@ -1,0 +1,10 @@
+import { Stack } from 'expo-router';
+import { stackOptions } from '~/constants/navigation';
+
+// A screen opened from a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Every route in this folder is for a signed-in helper who has a profile. */
+export default function HelperLayout() {
+  return <Stack screenOptions={stackOptions} />;
+}

@@ -1,0 +1,57 @@
+import '../global.css';
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { AppFrame } from '~/components/ui/AppFrame';
+import { QueryState } from '~/components/ui/QueryState';
+import { Screen } from '~/components/ui/Screen';
+import { stackOptions } from '~/constants/navigation';
+import { NoticeProvider } from '~/contexts/NoticeProvider';
+import { SignInProvider, useSignedIn } from '~/contexts/SignInProvider';
+import { useMe } from '~/hooks/useMe';
+
+export default function RootLayout() {
+  return (
+    <AppFrame>
+      <SignInProvider>
+        <RoutesForRole />
+      </SignInProvider>
+    </AppFrame>
+  );
+}
+
+/** Whoever may not see a screen lands on the first one here that is open to her. */
+function RoutesForRole() {
+  const { t } = useTranslation();
+  const { role, signOut } = useSignedIn();
+  const me = useMe();
+  const isHelper = role === 'helper';
+
+  if (isHelper && !me.data) {
+    return (
+      <Screen
+        footer={<ActionButton variant="link" label={t('common.signOut')} onPress={signOut} />}>
+        <QueryState query={me}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+
+  return (
+    <NoticeProvider>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={isHelper && me.data?.hasProfile === true}>
+          <Stack.Screen name="(helper)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isHelper}>
+          <Stack.Screen name="join/profile" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === 'agent'}>
+          <Stack.Screen name="agent" />
+        </Stack.Protected>
+        <Stack.Protected guard={role === null}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </NoticeProvider>
+  );
+}

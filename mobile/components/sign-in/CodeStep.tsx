@@ -1,0 +1,72 @@
+import { oneTimeCode } from '@dwj/core/contract/fields';
+import { formatPhone } from '@dwj/core/rules/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Screen } from '~/components/ui/Screen';
+import { Text } from '~/components/ui/Text';
+import { TextField } from '~/components/ui/TextField';
+import type { SignInSteps } from '~/hooks/useSignInSteps';
+
+export function CodeStep({ steps, phone }: { steps: SignInSteps; phone: string }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [invalid, setInvalid] = useState(false);
+  const { lock, resendWait } = steps;
+
+  function submit() {
+    const code = oneTimeCode.safeParse(typed).data;
+    setInvalid(!code);
+    if (code && !lock) steps.verify({ phone, code });
+  }
+
+  return (
+    <Screen
+      title={t('signIn.codeTitle')}
+      onBack={steps.changeNumber}
+      footer={
+        <ActionButton
+          label={t('signIn.verify')}
+          busy={steps.verifying}
+          disabled={Boolean(lock)}
+          onPress={submit}
+        />
+      }>
+      <Text>{t('signIn.codeSentTo', { phone: formatPhone(phone).replace(/ /g, '\u00a0') })}</Text>
+      <TextField
+        label={t('signIn.code')}
+        hint={t('signIn.codeHint')}
+        error={lock ?? (invalid ? t('signIn.codeInvalid') : steps.failure)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        maxLength={20}
+        style={{ letterSpacing: 6 }}
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          setInvalid(false);
+          steps.clearFailure();
+        }}
+        onSubmitEditing={submit}
+      />
+      <View className="-ml-2 items-start">
+        <ActionButton
+          variant="link"
+          icon="message-text-outline"
+          label={resendWait ? t('signIn.resendIn', { wait: resendWait }) : t('signIn.resend')}
+          disabled={Boolean(resendWait ?? lock)}
+          busy={steps.sending}
+          onPress={() => steps.sendCode(phone)}
+        />
+        <ActionButton
+          variant="link"
+          icon="pencil-outline"
+          label={t('signIn.changeNumber')}
+          onPress={steps.changeNumber}
+        />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { normalisePhone } from '@dwj/core/rules/phone';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Icon } from '~/components/ui/Icon';
+import { Screen } from '~/components/ui/Screen';
+import { Text } from '~/components/ui/Text';
+import { TextField } from '~/components/ui/TextField';
+import { useLanguageChoice } from '~/hooks/useLanguageChoice';
+import type { SignInSteps } from '~/hooks/useSignInSteps';
+import { languageNames } from '~/locales';
+import { LanguageSheet } from './LanguageSheet';
+
+type PhoneStepProps = { steps: SignInSteps; typed: string; onType: (typed: string) => void };
+
+export function PhoneStep({ steps, typed, onType }: PhoneStepProps) {
+  const { t } = useTranslation();
+  const { language } = useLanguageChoice();
+  const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const [invalid, setInvalid] = useState(false);
+
+  function submit() {
+    const phone = normalisePhone(typed);
+    setInvalid(!phone);
+    if (phone) steps.sendCode(phone);
+  }
+
+  return (
+    <Screen
+      footer={<ActionButton label={t('signIn.sendCode')} busy={steps.sending} onPress={submit} />}>
+      <View className="flex-row flex-wrap items-start justify-between">
+        <View className="h-16 w-16 items-center justify-center rounded-sheet bg-accent-tint">
+          <Icon name="home-heart" size={40} tone="accent" />
+        </View>
+        <ActionButton
+          variant="link"
+          icon="translate"
+          label={languageNames[language]}
+          spokenLabel={`${t('common.language')}: ${languageNames[language]}`}
+          onPress={() => setChoosingLanguage(true)}
+        />
+      </View>
+      <View className="gap-1 pb-2">
+        <Text role="heading" variant="title">
+          {t('signIn.title')}
+        </Text>
+        <Text tone="muted">{t('signIn.promise')}</Text>
+      </View>
+      <TextField
+        label={t('signIn.phone')}
+        prefix="+27"
+        hint={t('signIn.phoneHint')}
+        error={invalid ? t('signIn.phoneInvalid') : (steps.lock ?? steps.failure)}
+        inputMode="tel"
+        autoComplete="tel"
+        maxLength={40}
+        value={typed}
+        onChangeText={(text) => {
+          onType(text);
+          setInvalid(false);
+          steps.changeNumber();
+        }}
+        onSubmitEditing={submit}
+      />
+      <LanguageSheet open={choosingLanguage} onClose={() => setChoosingLanguage(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { clsx } from 'clsx';
+import type { Tone } from '~/constants/tokens';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Progress';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const variants = {
+  primary: { box: 'min-h-[52px] border border-accent bg-accent px-4', tone: 'ink' },
+  secondary: { box: 'min-h-[52px] border border-outline bg-page px-4', tone: 'ink' },
+  danger: { box: 'min-h-[52px] border border-danger-ink bg-page px-4', tone: 'danger' },
+  link: { box: 'px-2', tone: 'accent' },
+} satisfies Record<string, { box: string; tone: Tone }>;
+
+const switchedOff = { box: 'min-h-[52px] border border-line bg-well px-4', tone: 'muted' } as const;
+
+export type ActionButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof variants;
+  icon?: IconName;
+  /** Shows a spinner and ignores further taps. */
+  busy?: boolean;
+  disabled?: boolean;
+  /** What a screen reader says, when the label alone would be unclear. */
+  spokenLabel?: string;
+  className?: string;
+};
+
+export function ActionButton(props: ActionButtonProps) {
+  const { label, onPress, variant = 'primary', icon, busy, disabled, spokenLabel } = props;
+  const { box } = disabled && variant !== 'link' ? switchedOff : variants[variant];
+  const { tone } = disabled ? switchedOff : variants[variant];
+  return (
+    <Touchable
+      aria-label={spokenLabel ?? label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={clsx(
+        'max-w-full flex-row items-center justify-center gap-2 rounded-button py-2',
+        box,
+        props.className
+      )}>
+      {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
+      <Text variant="strong" tone={tone} className="shrink text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+type IconButtonProps = Pick<ActionButtonProps, 'label' | 'onPress' | 'disabled' | 'className'> & {
+  icon: IconName;
+  tone?: Tone;
+};
+
+export function IconButton({ icon, label, onPress, disabled, tone, className }: IconButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={clsx('items-center justify-center rounded-full', className)}>
+      <Icon name={icon} size={24} tone={disabled ? 'muted' : tone} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { ButtonPair } from './ButtonPair';
+import { Sheet, type SheetProps } from './Sheet';
+import { Text } from './Text';
+import { FieldError } from './TextField';
+
+type ConfirmSheetProps = SheetProps & {
+  confirmLabel: string;
+  onConfirm: () => void;
+  message?: string;
+  /** Why the last try failed. A notice would be hidden behind the sheet. */
+  error?: string;
+  danger?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+};
+
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  const { open, title, onClose, message, children, error, busy, disabled } = props;
+  const { t } = useTranslation();
+  return (
+    <Sheet open={open} title={title} onClose={onClose}>
+      {message && <Text>{message}</Text>}
+      {children}
+      <FieldError message={error} />
+      <ButtonPair
+        lesser={{ label: t('common.back'), onPress: onClose, disabled: busy }}
+        main={{
+          label: props.confirmLabel,
+          onPress: props.onConfirm,
+          variant: props.danger ? 'danger' : 'primary',
+          busy,
+          disabled,
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConnection } from '~/hooks/useConnection';
+import { IconButton } from './ActionButton';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const brand = { first: 'Domestic', rest: ' Worker Job' };
+
+/** A screen opened from a link has nothing behind it, so it goes home. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+export type HeaderProps = {
+  /** Without a title the header shows the wordmark, as the tabs do. */
+  title?: string;
+  /** What the arrow beside a title does. `false` hides it. */
+  onBack?: (() => void) | false;
+  headerAction?: ReactNode;
+};
+
+export function Header({ title, onBack = goBack, headerAction }: HeaderProps) {
+  const { t } = useTranslation();
+  const hasArrow = title !== undefined && onBack;
+  return (
+    <View className="min-h-14 flex-row items-center border-b border-line px-1">
+      {hasArrow ? (
+        <IconButton icon="arrow-left" label={t('common.goBack')} onPress={onBack} />
+      ) : (
+        <View className="w-3" />
+      )}
+      <Text role="heading" variant="subheading" className="flex-1 py-1">
+        {title ?? (
+          <>
+            <Text variant="subheading" tone="accent">
+              {brand.first}
+            </Text>
+            {brand.rest}
+          </>
+        )}
+      </Text>
+      {headerAction ?? (title === undefined && <ConnectionSign />)}
+    </View>
+  );
+}
+
+function ConnectionSign() {
+  const { t } = useTranslation();
+  const { online } = useConnection();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t(online ? 'common.connected' : 'common.notConnected')}
+      className="p-3">
+      <Icon
+        name={online ? 'cloud-check-outline' : 'cloud-off-outline'}
+        tone={online ? 'success' : 'warning'}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConnection } from '~/hooks/useConnection';
+import { useFailureWords } from '~/hooks/useFailureWords';
+import { useFormat } from '~/hooks/useFormat';
+import { useFreshness, type Readable } from '~/hooks/useFreshness';
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+type QueryStateProps<Data> = {
+  query: Readable<Data>;
+  children: (data: Data, state: { stale: boolean }) => ReactNode;
+  isEmpty?: (data: Data) => boolean;
+  empty?: ReactNode;
+};
+
+/** Loading, error, offline and empty for any query. Saved data stays readable, greyed, when stale. */
+export function QueryState<Data>({ query, children, isEmpty, empty }: QueryStateProps<Data>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const failureWords = useFailureWords();
+  const { online } = useConnection();
+  const { stale, savedAt } = useFreshness(query);
+  const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
+  const icon = online ? 'alert-circle-outline' : 'cloud-off-outline';
+  const title = t(online ? 'common.couldNotLoad' : 'common.offline');
+
+  if (query.data === undefined) {
+    if (!stale) return <Skeleton />;
+    const message = online ? failureWords(query.error) : t('common.connectToLoad');
+    return <EmptyState icon={icon} title={title} message={message} action={retry} />;
+  }
+
+  return (
+    <>
+      {stale && (
+        <Banner
+          icon={icon}
+          title={title}
+          message={t('common.savedAt', { when: format.dateTime(savedAt) })}
+          action={online ? retry : undefined}
+        />
+      )}
+      {/* Grey, not faint: she may be reading an address from it in the sun. */}
+      <View
+        testID={stale ? 'stale' : undefined}
+        className="shrink grow gap-3"
+        style={stale && { filter: 'grayscale(1)' }}>
+        {isEmpty?.(query.data) ? empty : children(query.data, { stale })}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { palette } from '~/constants/tokens';
+import { useConnection } from '~/hooks/useConnection';
+import { Header, type HeaderProps } from './Header';
+
+/** Pull to refresh, as a `refreshControl` for any ScrollView or FlatList. */
+export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
+  const [refreshing, setRefreshing] = useState(false);
+  const { online } = useConnection();
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={refreshing && online}
+      colors={[palette.accent]}
+      tintColor={palette.accent}
+      onRefresh={() => {
+        setRefreshing(true);
+        void onRefresh().finally(() => setRefreshing(false));
+      }}
+    />
+  );
+}
+
+type ScreenProps = HeaderProps & {
+  children: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Turn off when the content is a FlatList, which then sets its own padding. */
+  scroll?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  /** The tab bar already keeps clear of the home bar. */
+  inTabs?: boolean;
+};
+
+export function Screen(props: ScreenProps) {
+  const { children, footer, scroll = true, onRefresh, inTabs, ...header } = props;
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.page }}>
+      <View
+        className="flex-1"
+        style={{ paddingTop: insets.top, paddingBottom: inTabs ? 0 : insets.bottom }}>
+        <Header {...header} />
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}>
+            <View className="gap-4 p-4">{children}</View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1">{children}</View>
+        )}
+        {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

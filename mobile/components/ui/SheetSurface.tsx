@@ -1,0 +1,31 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { palette, radii } from '~/constants/tokens';
+
+export type SheetSurfaceProps = { title: string; onClose: () => void; children: ReactNode };
+
+/** Open for as long as it is mounted, so its owner's state alone decides when it closes. */
+export function SheetSurface({ onClose, children }: SheetSurfaceProps) {
+  const sheet = useRef<ActionSheetRef>(null);
+  const reducedMotion = useReducedMotion();
+  useEffect(() => sheet.current?.show(), []);
+  return (
+    <ActionSheet
+      ref={sheet}
+      animated={!reducedMotion}
+      drawUnderStatusBar={false}
+      onRequestClose={() => {
+        onClose();
+        return false;
+      }}
+      containerStyle={{
+        maxHeight: '90%',
+        backgroundColor: palette.page,
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+      }}>
+      {children}
+    </ActionSheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { clsx } from 'clsx';
+import { useState, type Ref } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { palette } from '~/constants/tokens';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="small" tone="danger">
+      {message}
+    </Text>
+  );
+}
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Fixed text before what she types, such as "R". */
+  prefix?: string;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({ label, hint, error, prefix, className, ...input }: TextFieldProps) {
+  const [focused, setFocused] = useState(false);
+  const restingBorder = focused ? 'border-accent-ink' : 'border-outline';
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      <Text variant="label">{label}</Text>
+      <View
+        className={clsx(
+          'flex-row items-center rounded-card bg-page',
+          focused ? 'border-2' : 'border p-px',
+          error ? 'border-danger-ink' : restingBorder
+        )}>
+        {prefix && (
+          <Text variant="subheading" tone="muted" className="pl-3">
+            {prefix}
+          </Text>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={palette.muted}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          className={clsx(
+            'min-w-0 flex-1 px-3 py-3 font-regular text-lg text-ink web:outline-none',
+            input.multiline ? 'min-h-32' : 'min-h-12'
+          )}
+        />
+      </View>
+      <FieldError message={error} />
+      {hint && !error && (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, 'error'> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  /** Shown, in her language, while the form's schema refuses the value. */
+  invalidMessage: string;
+};
+
+/** A TextField bound to react-hook-form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  invalidMessage,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.invalid ? invalidMessage : undefined}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { queryClient } from '~/services/backend/query-cache';
+import { restoreServerTime } from '~/services/backend/server-time';
+import {
+  closeSession,
+  endSession,
+  restoreSession,
+  session,
+  signedInRole,
+} from '~/services/backend/session';
+import { restoreLanguage } from '~/services/device/language';
+
+/** Holds the first screen back until the phone's own storage is read. It waits for no server. */
+export function SignInProvider({ children }: { children: ReactNode }) {
+  const [restored, setRestored] = useState(false);
+
+  useEffect(() => {
+    void Promise.allSettled([restoreLanguage(), restoreServerTime(), restoreSession()]).then(() =>
+      setRestored(true)
+    );
+  }, []);
+
+  return <QueryClientProvider client={queryClient}>{restored && children}</QueryClientProvider>;
+}
+
+export function useSignedIn() {
+  const role = useSyncExternalStore(session.subscribe, signedInRole);
+  /** `forget` is for when the server has already ended her sign-in, as after deleting the account. */
+  return { role, signOut: endSession, forget: closeSession };
+}

@@ -1,0 +1,16 @@
+import { clockOffset } from '~/services/backend/server-time';
+import { useConnection } from './useConnection';
+
+/** The part of a query's result, paged or not, that tells what can be shown. */
+export type Readable<Data> = {
+  data: Data | undefined;
+  error: unknown;
+  dataUpdatedAt: number;
+  refetch: () => unknown;
+};
+
+/** `stale` data is what was saved earlier: show it greyed, with its actions off. */
+export function useFreshness({ error, dataUpdatedAt }: Readable<unknown>) {
+  const { online } = useConnection();
+  return { stale: !online || Boolean(error), savedAt: dataUpdatedAt + clockOffset.get() };
+}

@@ -1,0 +1,28 @@
+import { languages, meEndpoints, type Language } from '@dwj/core/contract/me';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useSignedIn } from '~/contexts/SignInProvider';
+import { callEndpoint } from '~/services/backend/client';
+import { switchLanguage } from '~/services/device/language';
+import { meQuery } from './useMe';
+import { useWrite } from './useWrite';
+
+/** The app's language. It changes offline too; her account learns of it when it can be reached. */
+export function useLanguageChoice() {
+  const { i18n } = useTranslation();
+  const { role } = useSignedIn();
+  const queryClient = useQueryClient();
+
+  const tellServer = useWrite({
+    send: (language: Language) => callEndpoint(meEndpoints.saveLanguage, { body: { language } }),
+    onSuccess: (me) => queryClient.setQueryData(meQuery.queryKey, me),
+    quiet: true,
+  });
+  const change = useWrite({
+    send: switchLanguage,
+    onSuccess: (_, language) => role === 'helper' && tellServer.run(language),
+  });
+
+  const language = languages.find((known) => known === i18n.language) ?? 'en';
+  return { language, choose: change.run };
+}

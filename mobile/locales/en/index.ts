@@ -1,0 +1,14 @@
+export { default as common } from './common';
+export { default as signIn } from './signIn';
+export { default as offer } from './offer';
+export { default as offers } from './offers';
+export { default as hours } from './hours';
+export { default as places } from './places';
+export { default as joining } from './joining';
+export { default as jobs } from './jobs';
+export { default as wallet } from './wallet';
+export { default as account } from './account';
+export { default as chat } from './chat';
+export { default as reports } from './reports';
+export { default as support } from './support';
+export { default as settings } from './settings';

@@ -1,0 +1,83 @@
+import {
+  apiPrefix,
+  serverTimeHeader,
+  type AnswerOf,
+  type Endpoint,
+} from '@dwj/core/contract/endpoint';
+import { refusalBody } from '@dwj/core/contract/refusals';
+import { onlineManager } from '@tanstack/react-query';
+import { create, isAxiosError, type AxiosResponse } from 'axios';
+import axiosRetry, { exponentialDelay } from 'axios-retry';
+import { serverOrigin } from '~/config/server-address';
+import { RequestFailure } from '~/utils/request-failure';
+import { noteServerTime } from './server-time';
+
+export const apiUrl = serverOrigin + apiPrefix;
+
+const timeoutMs = 15_000;
+const uploadTimeoutMs = 120_000;
+
+// Expo's fetch cannot send a file by its uri, and reports no upload progress.
+const http = create({ baseURL: apiUrl, adapter: ['xhr', 'http'] });
+
+axiosRetry(http, {
+  retries: 2,
+  retryDelay: (attempt) => exponentialDelay(attempt, undefined, 200),
+  shouldResetTimeout: true,
+  // A write whose answer was lost may have happened, so it is never sent again by itself.
+  retryCondition: ({ config, response, code }) =>
+    config?.method === 'get' && (response ? response.status >= 500 : code === 'ERR_NETWORK'),
+});
+
+export type RequestParts = { params?: unknown; query?: unknown; body?: unknown };
+
+export type CallOptions = {
+  /** Sent as multipart in place of a JSON body. On a phone, each file needs uri, name and type. */
+  form?: FormData;
+  onProgress?: (fraction: number) => void;
+};
+
+export function fillPath(path: string, params: unknown) {
+  const values = new Map(Object.entries(params ?? {}));
+  return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values.get(name)));
+}
+
+function toFailure({ status, data, headers }: AxiosResponse<unknown>) {
+  const refusal = refusalBody.safeParse(data).data;
+  // Not our server's voice: a proxy, or a network's "buy more data" page.
+  if (!refusal) return new RequestFailure('unreachable');
+  const retryAfterSeconds = Number(headers['retry-after']);
+  const details = { ...(retryAfterSeconds > 0 && { retryAfterSeconds }), ...refusal.details };
+  return new RequestFailure(refusal.code, status, details);
+}
+
+/** One call, with no thought of who is signed in. It fails only with a RequestFailure. */
+export async function send<E extends Endpoint>(
+  endpoint: E,
+  { params, query, body, form, onProgress }: RequestParts & CallOptions,
+  accessToken?: string
+): Promise<AnswerOf<E>> {
+  if (!onlineManager.isOnline()) throw new RequestFailure('offline');
+  const response = await http
+    .request<AnswerOf<E>>({
+      method: endpoint.method,
+      url: fillPath(endpoint.path, params),
+      params: query,
+      data: form ?? body,
+      timeout: form ? uploadTimeoutMs : timeoutMs,
+      headers: {
+        Authorization: accessToken && `Bearer ${accessToken}`,
+        // Left unset, axios calls both a phone's FormData and an empty body "urlencoded".
+        'Content-Type': form ? 'multipart/form-data' : body !== undefined && 'application/json',
+      },
+      onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),
+    })
+    .catch((error: unknown) => {
+      if (!isAxiosError<AnswerOf<E>>(error)) throw error;
+      if (error.response) return error.response;
+      throw new RequestFailure(error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
+    });
+  noteServerTime(response.headers[serverTimeHeader]);
+  if (response.status >= 300 || typeof response.data !== 'object') throw toFailure(response);
+  return response.data;
+}

@@ -1,0 +1,76 @@
+import {
+  localTime,
+  minuteMs,
+  minutesPerDay,
+  toClockTime,
+  toMs,
+  type Instant,
+} from '@dwj/core/rules/local-time';
+import { formatRand } from '@dwj/core/rules/money';
+import type { TFunction } from 'i18next';
+
+/** Dates, times and quantities in her language. Every time is South African, wherever the phone is. */
+export function formatters(t: TFunction) {
+  const nameIn = (list: 'weekdays' | 'weekdaysShort' | 'monthsShort', place: number) =>
+    t(`common.${list}`).split(' ')[place - 1] ?? '';
+
+  /** Monday is 1. */
+  const weekday = (day: number) => nameIn('weekdays', day);
+  const weekdayShort = (day: number) => nameIn('weekdaysShort', day);
+
+  /** "Mon 11 Jan" */
+  function date(instant: Instant) {
+    const local = localTime(instant);
+    return `${weekdayShort(local.weekday)} ${local.day} ${nameIn('monthsShort', local.month)}`;
+  }
+
+  const time = (instant: Instant) => toClockTime(localTime(instant).minuteOfDay);
+  const timeRange = (from: Instant, to: Instant) => `${time(from)}–${time(to)}`;
+
+  /** "4 h 20 min" */
+  function duration(minutes: number) {
+    const hours = Math.floor(minutes / 60);
+    const rest = minutes % 60;
+    return [
+      hours > 0 && t('common.hours', { hours }),
+      (rest > 0 || hours === 0) && t('common.minutes', { minutes: rest }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  /** "45 s", "15 min", "2 h 10 min" or "3 days". Part of a minute counts as a whole one. */
+  function wait(ms: number) {
+    const seconds = Math.max(0, Math.ceil(ms / 1000));
+    if (seconds < 60) return t('common.seconds', { seconds });
+    const minutes = Math.ceil(ms / minuteMs);
+    if (minutes < minutesPerDay) return duration(minutes);
+    return t('common.days', { count: Math.floor(minutes / minutesPerDay) });
+  }
+
+  function spokenRand(cents: number) {
+    const parts = { rand: Math.floor(Math.abs(cents) / 100), cents: Math.abs(cents) % 100 };
+    const amount = t(parts.cents ? 'common.spokenRandAndCents' : 'common.spokenRand', parts);
+    return cents < 0 ? t('common.spokenMinus', { amount }) : amount;
+  }
+
+  return {
+    weekday,
+    weekdayShort,
+    date,
+    time,
+    timeRange,
+    duration,
+    wait,
+    rand: formatRand,
+    spokenRand,
+    /** "Mon 11 Jan, 08:00" */
+    dateTime: (instant: Instant) => `${date(instant)}, ${time(instant)}`,
+    /** "Mon 11 Jan, 08:00–12:00" */
+    dateAndHours: (from: Instant, to: Instant) => `${date(from)}, ${timeRange(from, to)}`,
+    /** "2 h 10 min", for a sentence such as "… left". */
+    countdown: (until: Instant, now: Instant) => wait(toMs(until) - toMs(now)),
+    /** "about 3 km" */
+    distance: (km: number) => (km < 1 ? t('common.underOneKm') : t('common.aboutKm', { km })),
+  };
+}
