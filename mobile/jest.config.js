@@ -1,0 +1,32 @@
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/support/phone.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/each-test.ts'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { ...babelOptions, configFile: `${__dirname}/babel.config.js` },
+      ],
+    },
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/no-styles.js',
+      '^~/(.*)$': '<rootDir>/$1',
+      // Its Node build, which can reach the stand-in without a phone's XMLHttpRequest.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+};
+
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  globalSetup: '<rootDir>/test/support/start-servers.ts',
+  globalTeardown: '<rootDir>/test/support/stop-servers.ts',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { closeSession } from '~/services/backend/session';
+import { world } from './world';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => world.begin());
+
+afterEach(async () => {
+  cleanup();
+  await closeSession();
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  await world.end();
+});

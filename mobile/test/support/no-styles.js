@@ -1,0 +1,1 @@
+// Jest draws nothing, so it takes this in place of the style sheet.

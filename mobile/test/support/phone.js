@@ -1,0 +1,45 @@
+// Stand-ins for the phone's native parts. The app's own code and its server are real.
+process.env.EXPO_PUBLIC_API_URL =
+  process.env.STAND_IN_ORIGINS.split(' ')[process.env.JEST_WORKER_ID - 1];
+
+global.WebSocket = require('ws');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
+  };
+});
+
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', granted: true })),
+  scheduleNotificationAsync: jest.fn(async () => 'notification'),
+  dismissAllNotificationsAsync: jest.fn(async () => {}),
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+}));
+
+// The router's test library installs this mock, which lacks what the sheets use.
+jest.mock('react-native-reanimated/mock', () => {
+  const mock = jest.requireActual('react-native-reanimated/mock');
+  const { useState } = require('react');
+  const listened = (value) => ({ value, addListener() {}, removeListener() {} });
+  return {
+    ...mock,
+    useReducedMotion: () => true,
+    useSharedValue: (value) => useState(() => listened(value))[0],
+  };
+});

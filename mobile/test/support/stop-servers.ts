@@ -1,0 +1,3 @@
+export default function stopServers() {
+  globalThis.standIns.forEach(({ stop }) => stop());
+}
