@@ -9,7 +9,7 @@ export const socketProtocol = 'bearer';
 export const signedOutCloseCode = 4401;
 
 /** An idle socket hears `{ type: "beat" }` this often, so longer silence means it is dead. */
-export const socketBeatSeconds = 45;
+export const socketBeatSeconds = 55;
 
 /** Her one socket while the app is open. Only the server speaks on it. */
 export const livePath = '/live';

@@ -1,0 +1,137 @@
+CREATE TABLE "allowances" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "agents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "agents_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "helpers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"first_name" text DEFAULT '' NOT NULL,
+	"surname" text DEFAULT '' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"skills" text[] DEFAULT '{}' NOT NULL,
+	"home_lat" double precision,
+	"home_lng" double precision,
+	"home_suburb" text,
+	"cell" integer GENERATED ALWAYS AS (floor((home_lat) * 10)::int * 3600 + floor((home_lng) * 10)::int) STORED,
+	"x" double precision GENERATED ALWAYS AS (cosd(home_lat) * cosd(home_lng)) STORED,
+	"y" double precision GENERATED ALWAYS AS (cosd(home_lat) * sind(home_lng)) STORED,
+	"z" double precision GENERATED ALWAYS AS (sind(home_lat)) STORED,
+	"radius_km" integer DEFAULT 10 NOT NULL,
+	"availability" "int4multirange" DEFAULT '{}' NOT NULL,
+	"verification" text DEFAULT 'None' NOT NULL,
+	"paused_until" timestamp (3) with time zone,
+	"registered_by_agent_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "helpers_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "household_platforms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	CONSTRAINT "household_platforms_name_unique" UNIQUE("name"),
+	CONSTRAINT "household_platforms_keyHash_unique" UNIQUE("key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"state" text DEFAULT 'Scheduled' NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"distance_km" integer NOT NULL,
+	"accepted_at" timestamp (3) with time zone NOT NULL,
+	"check_in_at" timestamp (3) with time zone,
+	"check_out_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "declines" (
+	"helper_id" uuid NOT NULL,
+	"offer_id" uuid NOT NULL,
+	"reason" text,
+	"hides_until" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "declines_offer_id_helper_id_pk" PRIMARY KEY("offer_id","helper_id")
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"platform_id" uuid,
+	"external_id" text,
+	"state" text DEFAULT 'Open' NOT NULL,
+	"household_first_name" text NOT NULL,
+	"household_rating" double precision,
+	"suburb" text NOT NULL,
+	"address" text NOT NULL,
+	"job_lat" double precision NOT NULL,
+	"job_lng" double precision NOT NULL,
+	"cell" integer GENERATED ALWAYS AS (floor((job_lat) * 10)::int * 3600 + floor((job_lng) * 10)::int) STORED,
+	"x" double precision GENERATED ALWAYS AS (cosd(job_lat) * cosd(job_lng)) STORED,
+	"y" double precision GENERATED ALWAYS AS (cosd(job_lat) * sind(job_lng)) STORED,
+	"z" double precision GENERATED ALWAYS AS (sind(job_lat)) STORED,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"slot" "int4range" NOT NULL,
+	"hourly_rate_cents" integer NOT NULL,
+	"transport_cents" integer NOT NULL,
+	"total_cents" integer NOT NULL,
+	"tasks" text[] NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "offers_external_id" UNIQUE("platform_id","external_id")
+);
+--> statement-breakpoint
+CREATE TABLE "codes" (
+	"phone" text NOT NULL,
+	"purpose" text NOT NULL,
+	"hash" text,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"wrong_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	CONSTRAINT "codes_phone_purpose_pk" PRIMARY KEY("phone","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"account_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"session_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wage_floors" (
+	"effective_from" date PRIMARY KEY NOT NULL,
+	"min_wage_cents_per_hour" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "declines" ADD CONSTRAINT "declines_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "declines" ADD CONSTRAINT "declines_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_platform_id_household_platforms_id_fk" FOREIGN KEY ("platform_id") REFERENCES "public"."household_platforms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "jobs_one_per_offer" ON "jobs" USING btree ("offer_id") WHERE state <> 'CancelledByHelper';--> statement-breakpoint
+CREATE INDEX "jobs_helper_id_start_at_id_index" ON "jobs" USING btree ("helper_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_live" ON "jobs" USING btree ("helper_id","start_at","end_at") WHERE state in ('Scheduled', 'InProgress');--> statement-breakpoint
+CREATE INDEX "declines_helper_id_hides_until_offer_id_index" ON "declines" USING btree ("helper_id","hides_until","offer_id");--> statement-breakpoint
+CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at") WHERE state = 'Open';--> statement-breakpoint
+CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "tokens_session_id_index" ON "tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");

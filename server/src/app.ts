@@ -1,0 +1,53 @@
+import { apiPrefix } from '@dwj/core/contract/endpoint';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { toDatabase, type Connection } from './db/connection';
+import { openEventBus } from './events';
+import { setUpApi } from './http/api';
+import type { FindCaller } from './http/callers';
+import { answerError } from './http/errors';
+import type { Routes } from './http/serve';
+import { serveWebApp } from './http/web-app';
+import { routes, sweeps } from './modules';
+import { findHousehold } from './modules/households/keys';
+import { findSignedIn } from './modules/sign-in/sessions';
+import type { Services } from './services';
+import { createSweeper } from './sweeps';
+
+const maxBodyBytes = 32 * 1024;
+const maxSocketFrameBytes = 16 * 1024;
+
+export interface AppParts extends Omit<Services, 'db' | 'events'> {
+  connection: Connection;
+  fastify?: FastifyServerOptions;
+}
+
+/** Assembles the server without listening. Closing `app` closes the connection too. */
+export async function buildApp({ connection, fastify, ...parts }: AppParts, modeRoutes?: Routes) {
+  const app = Fastify({ bodyLimit: maxBodyBytes, frameworkErrors: answerError, ...fastify });
+  const logFault = (error: unknown) => app.log.error(error);
+  const db = toDatabase(connection.pool);
+  const services: Services = { ...parts, db, events: await openEventBus(connection, logFault) };
+  const sweeper = createSweeper(sweeps, services, logFault);
+
+  const findCaller: FindCaller = (token, audience) =>
+    audience === 'household' ? findHousehold(db, token) : findSignedIn(services, token);
+
+  await app.register(websocket, { options: { maxPayload: maxSocketFrameBytes } });
+  app.register(
+    async (api) => {
+      await setUpApi(api, services.clock, findCaller);
+      for (const addRoutes of routes) addRoutes(api, services);
+      modeRoutes?.(api, services);
+    },
+    { prefix: apiPrefix }
+  );
+  app.register(serveWebApp);
+
+  app.addHook('onListen', async () => sweeper.start());
+  app.addHook('onClose', async () => {
+    await sweeper.stop();
+    await connection.close();
+  });
+  return { app, services, sweeper };
+}

@@ -1,0 +1,7 @@
+import { customType, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const randomId = () => uuid().primaryKey().defaultRandom();
+
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

@@ -1,0 +1,34 @@
+import type { Block } from '@dwj/core/rules/availability';
+import { minutesPerDay, toClockTime, toMinuteOfDay } from '@dwj/core/rules/local-time';
+import { customType } from 'drizzle-orm/pg-core';
+
+// A block is stored as a range of half minutes since Monday 00:00 that stops half a minute early.
+// PostgreSQL would otherwise join blocks that touch, and a job must fit inside one block.
+const halfMinute = (weekday: number, time: string) =>
+  2 * ((weekday - 1) * minutesPerDay + toMinuteOfDay(time));
+
+const toRange = ({ weekday, start, end }: Block) =>
+  `[${halfMinute(weekday, start)},${halfMinute(weekday, end) - 1})`;
+
+export const toMultirange = (blocks: readonly Block[]) => `{${blocks.map(toRange).join(',')}}`;
+
+export function toBlocks(ranges: string): Block[] {
+  return [...ranges.matchAll(/(\d+),(\d+)/g)].map(([, from, to]) => {
+    const [start, end] = [Number(from) / 2, (Number(to) + 1) / 2];
+    const daysBefore = Math.floor(start / minutesPerDay);
+    const time = (minute: number) => toClockTime(minute - daysBefore * minutesPerDay);
+    return { weekday: daysBefore + 1, start: time(start), end: time(end) };
+  });
+}
+
+export const weekOfBlocks = customType<{ data: Block[]; driverData: string }>({
+  dataType: () => 'int4multirange',
+  toDriver: toMultirange,
+  fromDriver: toBlocks,
+});
+
+/** Written as a block and read only by SQL. */
+export const slotInWeek = customType<{ data: Block; driverData: string }>({
+  dataType: () => 'int4range',
+  toDriver: toRange,
+});

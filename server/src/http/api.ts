@@ -1,0 +1,40 @@
+import { serverTimeHeader } from '@dwj/core/contract/endpoint';
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import type { FastifyInstance } from 'fastify';
+import type { ZodType } from 'zod';
+import type { Clock } from '../clock';
+import { Refusal } from '../refusal';
+import { admitCaller, type FindCaller } from './callers';
+import { answerError, refuseInput } from './errors';
+
+/** What holds for every route under /api. */
+export async function setUpApi(api: FastifyInstance, clock: Clock, findCaller: FindCaller) {
+  api.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error: refuseInput(error, httpPart) } : { value: data };
+  });
+  api.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer))
+  );
+  api.setErrorHandler(answerError);
+  api.setNotFoundHandler(() => {
+    throw new Refusal('not_found', undefined, 'There is no such route.');
+  });
+
+  api.decorateRequest('caller', null);
+  api.addHook('onRequest', async ({ headers }, reply) => {
+    // Phones are shared, so no answer may rest in an HTTP cache. The app keeps its own ETags.
+    reply.header('cache-control', 'no-store').header(serverTimeHeader, clock.now().toISOString());
+    // Clients often name a content type for a body that they do not send.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
+  });
+  api.addHook('onRequest', admitCaller(findCaller));
+
+  await api.register(etag, { weak: true });
+  await api.register(compress, { threshold: 300, globalDecompression: false });
+}

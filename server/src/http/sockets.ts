@@ -1,0 +1,101 @@
+import { signedOutCloseCode, socketBeatSeconds } from '@dwj/core/contract/live';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { WebSocket } from 'ws';
+import type { z } from 'zod';
+import type { EventBus } from '../events';
+import type { Caller } from './callers';
+
+declare module '../events' {
+  interface ServerEvents {
+    'session.ended': { sessionId: string };
+  }
+}
+
+const maxSocketsPerAccount = 8;
+const maxUnsentBytes = 1_000_000;
+const serviceRestartCloseCode = 1012;
+const policyCloseCode = 1008;
+
+/** Sockets filed under a key, such as a helper's or a job's id. A closed one leaves by itself. */
+export class SocketGroups {
+  private readonly groups = new Map<string, Set<WebSocket>>();
+
+  add(key: string, socket: WebSocket) {
+    const group = this.groups.get(key) ?? new Set();
+    this.groups.set(key, group.add(socket));
+    socket.once('close', () => group.delete(socket) && group.size === 0 && this.groups.delete(key));
+  }
+
+  of = (key: string) => [...(this.groups.get(key) ?? [])];
+
+  keys = () => [...this.groups.keys()];
+
+  has = (key: string) => this.groups.has(key);
+
+  get size() {
+    return this.groups.size;
+  }
+}
+
+/** A phone that has stopped reading is dropped; it catches up over HTTP when it is back. */
+export function sendEvent(socket: WebSocket, event: { type: string }) {
+  if (socket.bufferedAmount > maxUnsentBytes) socket.terminate();
+  else socket.send(JSON.stringify(event));
+}
+
+interface SocketRoute<Params, Admitted> {
+  path: string;
+  params?: z.ZodType<Params>;
+  /** Runs before the upgrade. Throw a Refusal to turn her away. */
+  admit(helperId: string, params: Params): Promise<Admitted> | Admitted;
+  onOpen(socket: WebSocket, admitted: Admitted): void;
+}
+
+/** Serves a helper's socket, which beats while idle and closes when her sign-in ends. */
+export function serveSocket<Params, Admitted>(
+  api: FastifyInstance,
+  events: EventBus,
+  route: SocketRoute<Params, Admitted>
+) {
+  const bySession = new SocketGroups();
+  const byAccount = new SocketGroups();
+  const admissions = new WeakMap<FastifyRequest, { caller: Caller; admitted: Admitted }>();
+
+  events.on('session.ended', ({ sessionId }) => {
+    for (const socket of bySession.of(sessionId)) socket.close(signedOutCloseCode);
+  });
+  // Reconnecting makes each app sign in again and catch up.
+  events.on('events.missed', () => {
+    for (const socket of bySession.keys().flatMap(bySession.of)) {
+      socket.close(serviceRestartCloseCode);
+    }
+  });
+
+  api.get(
+    route.path,
+    {
+      websocket: true,
+      config: { audience: 'helper' },
+      schema: { hide: true, ...(route.params && { params: route.params }) },
+      async preHandler(request) {
+        const { caller, params } = request;
+        if (!caller) return;
+        const admitted = await route.admit(caller.id, params as Params);
+        admissions.set(request, { caller, admitted });
+      },
+    },
+    (socket, request) => {
+      const admission = admissions.get(request);
+      if (!admission) return socket.close(policyCloseCode);
+      const { caller, admitted } = admission;
+      bySession.add(caller.sessionId, socket);
+      byAccount.add(caller.id, socket);
+      // On a weak signal the oldest sockets are dead ones that never said goodbye.
+      for (const old of byAccount.of(caller.id).slice(0, -maxSocketsPerAccount)) old.terminate();
+
+      const beat = setInterval(() => sendEvent(socket, { type: 'beat' }), socketBeatSeconds * 1000);
+      socket.once('close', () => clearInterval(beat));
+      route.onOpen(socket, admitted);
+    }
+  );
+}

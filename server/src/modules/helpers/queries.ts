@@ -1,0 +1,38 @@
+import type { Me } from '@dwj/core/contract/me';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { found } from '../../refusal';
+import { helpers } from './tables';
+
+const selectHelper = (db: Database, helperId: string) =>
+  db
+    .select()
+    .from(helpers)
+    .where(and(eq(helpers.id, helperId), isNull(helpers.deletedAt)));
+
+export const readHelper = (db: Database, helperId: string) =>
+  selectHelper(db, helperId).then(found);
+
+/** Puts her changes in a queue until the transaction ends. Take this lock before any other. */
+export const lockHelper = (tx: Database, helperId: string) =>
+  selectHelper(tx, helperId).for('no key update').then(found);
+
+export async function findOrAddHelper(db: Database, phone: string, now: Date) {
+  const { id } = await db
+    .insert(helpers)
+    .values({ phone, createdAt: now })
+    .onConflictDoUpdate({ target: helpers.phone, set: { phone } })
+    .returning({ id: helpers.id })
+    .then(found);
+  return id;
+}
+
+export async function readMe(db: Database, helperId: string, now: Date): Promise<Me> {
+  const { phone, pausedUntil, ...helper } = await readHelper(db, helperId);
+  return {
+    ...helper,
+    phone: phone ?? '',
+    hasProfile: helper.homeLat !== null,
+    pausedUntil: pausedUntil && pausedUntil > now ? pausedUntil.toISOString() : null,
+  };
+}

@@ -1,0 +1,29 @@
+import type { Routes } from '../http/serve';
+import { forgetOldAllowances } from '../limits/allowance';
+import type { Sweep } from '../sweeps';
+import { helperRoutes } from './helpers/routes';
+import { jobRoutes } from './jobs/routes';
+import { liveRoutes } from './live/routes';
+import { matchingRoutes } from './matching/routes';
+import { expireOffers } from './offers/expire-offers';
+import { householdOfferRoutes } from './offers/routes';
+import { forgetOldCodes } from './sign-in/codes';
+import { signInRoutes } from './sign-in/routes';
+import { forgetOldSessions } from './sign-in/sessions';
+
+export const routes: Routes[] = [
+  signInRoutes,
+  helperRoutes,
+  householdOfferRoutes,
+  matchingRoutes,
+  liveRoutes,
+  jobRoutes,
+];
+
+/** In the order they run. */
+export const sweeps: Sweep[] = [
+  expireOffers,
+  forgetOldCodes,
+  forgetOldSessions,
+  forgetOldAllowances,
+];

@@ -1,0 +1,40 @@
+import { jobStates, liveJobStates } from '@dwj/core/contract/jobs';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../../db/columns';
+import { helpers } from '../helpers/tables';
+import { offers } from '../offers/tables';
+
+/** Written out, so that prepared statements can use the partial indexes. */
+export const isLiveState = sql.raw(`in (${liveJobStates.map((state) => `'${state}'`).join(', ')})`);
+
+/** A constraint in the migrations keeps a helper's live jobs from overlapping. */
+export const jobs = pgTable(
+  'jobs',
+  {
+    id: randomId(),
+    offerId: uuid()
+      .notNull()
+      .references(() => offers.id),
+    helperId: uuid()
+      .notNull()
+      .references(() => helpers.id),
+    state: text({ enum: jobStates }).notNull().default('Scheduled'),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    /** Whole km, frozen at acceptance. */
+    distanceKm: integer().notNull(),
+    acceptedAt: instant().notNull(),
+    checkInAt: instant(),
+    checkOutAt: instant(),
+  },
+  (table) => [
+    uniqueIndex('jobs_one_per_offer')
+      .on(table.offerId)
+      .where(sql`state <> 'CancelledByHelper'`),
+    index().on(table.helperId, table.startAt, table.id),
+    index('jobs_live')
+      .on(table.helperId, table.startAt, table.endAt)
+      .where(sql`state ${isLiveState}`),
+  ]
+);

@@ -1,0 +1,60 @@
+import type { LiveEvent } from '@dwj/core/contract/live';
+import { eq } from 'drizzle-orm';
+import { sendEvent, type SocketGroups } from '../../http/sockets';
+import { found } from '../../refusal';
+import type { Services } from '../../services';
+import { findWhoKnewOf, findWhomToAlert } from '../matching/audience';
+import { cardColumns, toOffer } from '../matching/offer-card';
+import { offers } from '../offers/tables';
+import { readFloorForOffer } from '../wages/floors';
+
+/** Passes server events on to those helpers who are connected to this process. */
+export function relayEvents({ db, clock, events }: Services, byHelper: SocketGroups) {
+  function tell(helperId: string, event: LiveEvent) {
+    for (const socket of byHelper.of(helperId)) sendEvent(socket, event);
+  }
+
+  async function announceOpened(offerId: string) {
+    const now = clock.now();
+    const audience = await findWhomToAlert(db, offerId, now);
+    const connected = audience.filter(({ helperId }) => byHelper.has(helperId));
+    if (connected.length === 0) return;
+    const card = await db
+      .select(cardColumns)
+      .from(offers)
+      .where(eq(offers.id, offerId))
+      .then(found);
+    const floor = await readFloorForOffer(db, card.startAt, now);
+    for (const { helperId, km } of connected) {
+      tell(helperId, { type: 'offer.new', offer: toOffer(card, km, floor) });
+    }
+  }
+
+  async function announceClosed(offerId: string) {
+    for (const { helperId } of await findWhoKnewOf(db, offerId, clock.now())) {
+      tell(helperId, { type: 'offer.gone', offerId });
+    }
+  }
+
+  // One offer's news goes out in order, or a card could arrive after its own removal.
+  const lastNews = new Map<string, Promise<unknown>>();
+  const inOrder =
+    (announce: (offerId: string) => Promise<void>) =>
+    ({ offerId }: { offerId: string }) => {
+      if (byHelper.size === 0) return;
+      const news = Promise.allSettled([lastNews.get(offerId)])
+        .then(() => announce(offerId))
+        .finally(() => lastNews.get(offerId) === news && lastNews.delete(offerId));
+      lastNews.set(offerId, news);
+      return news;
+    };
+
+  events.on('offer.opened', inOrder(announceOpened));
+  events.on('offer.closed', inOrder(announceClosed));
+  events.on('helpers.stale', ({ helperIds, topics }) => {
+    for (const helperId of helperIds) tell(helperId, { type: 'stale', topics });
+  });
+  events.on('floor.changed', () => {
+    for (const helperId of byHelper.keys()) tell(helperId, { type: 'stale', topics: ['offers'] });
+  });
+}

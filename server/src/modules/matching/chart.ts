@@ -1,0 +1,40 @@
+import type { Block } from '@dwj/core/rules/availability';
+import { maxRadiusKm } from '@dwj/core/rules/distance';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { preparedOnce } from '../../db/prepared';
+import { toMultirange } from '../../db/week';
+import { isInHerCells, km, matches, oneSeeker } from './rule';
+
+const atWidestRadius = oneSeeker({
+  radiusKm: String(maxRadiusKm),
+  availability: sql`${sql.placeholder('availability')}::int4multirange`,
+});
+
+const rings = preparedOnce((db) =>
+  db
+    .select({ radiusKm: sql<number>`ring.km`, count: sql<number>`ring.count` })
+    .from(
+      sql`${atWidestRadius}, lateral (
+        select ceil(${km})::int as km, count(*)::int from offers o
+        where ${isInHerCells} and ${matches} group by 1) ring`
+    )
+    .prepare('offer_rings')
+);
+
+/** How many offers each radius from 0 to 30 km would list, with these hours. */
+export async function countOffersWithinKm(
+  db: Database,
+  helperId: string,
+  hours: Block[],
+  now: Date
+) {
+  const counted = await rings(db).execute({
+    helperId,
+    availability: toMultirange(hours),
+    now: now.toISOString(),
+  });
+  return Array.from({ length: maxRadiusKm + 1 }, (_, radiusKm) =>
+    counted.reduce((sum, ring) => (ring.radiusKm <= radiusKm ? sum + ring.count : sum), 0)
+  );
+}

@@ -1,0 +1,32 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { found, Refusal } from '../../refusal';
+import { findJobFromOffer } from '../jobs/queries';
+import { stateAt } from '../offers/offer-state';
+import { offers } from '../offers/tables';
+import { toOffer } from './offer-card';
+import { floor, isFreeTime, isLawful, km, oneSeeker, suitsHer } from './rule';
+
+/** The offer as she sees it, or the refusal that says why she cannot have it. */
+export async function readOffer(db: Database, helperId: string, offerId: string, now: Date) {
+  const offer = await db.select().from(offers).where(eq(offers.id, offerId)).then(found);
+  if (stateAt(offer, now) !== 'Open') {
+    const job = offer.state === 'Accepted' && (await findJobFromOffer(db, helperId, offerId));
+    throw job ? new Refusal('offer_yours', { jobId: job.id }) : new Refusal('offer_gone');
+  }
+
+  const fit = await db
+    .select({
+      km: sql<number>`${km}`,
+      floor,
+      isLawful: sql<boolean>`${isLawful}`,
+      isFreeTime: sql<boolean>`${isFreeTime}`,
+    })
+    .from(sql`${oneSeeker()}, offers o`)
+    .where(sql`o.id = ${offerId} and ${suitsHer}`)
+    .execute({ helperId, now: now.toISOString() })
+    .then(found);
+  if (!fit.isLawful) throw new Refusal('offer_gone');
+  if (!fit.isFreeTime) throw new Refusal('schedule_clash');
+  return toOffer(offer, fit.km, fit.floor);
+}
