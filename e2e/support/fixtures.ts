@@ -30,6 +30,7 @@ export const test = base.extend<Fixtures, { sharedOrigin: string }>({
   ownServer: [false, { option: true }],
 
   sharedOrigin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     async ({}, provide) => {
       const { origin, stop } = await startStandIn(projectRoot);
       await provide(origin);

@@ -1,4 +1,4 @@
-import { newPhone, openApp, screen, tap, type, waitFor, world } from './support/app';
+import { openApp, screen, tap, type, world } from './support/app';
 
 test('a returning helper signs in with her number and code, and reaches her offers', async () => {
   const { phone } = await world.addHelper();

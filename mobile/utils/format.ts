@@ -6,7 +6,7 @@ import {
   toMs,
   type Instant,
 } from '@dwj/core/rules/local-time';
-import { formatRand } from '@dwj/core/rules/money';
+import { formatRand, parseRand } from '@dwj/core/rules/money';
 import type { TFunction } from 'i18next';
 
 /** Dates, times and quantities in her language. Every time is South African, wherever the phone is. */
@@ -73,4 +73,14 @@ export function formatters(t: TFunction) {
     /** "about 3 km" */
     distance: (km: number) => (km < 1 ? t('common.underOneKm') : t('common.aboutKm', { km })),
   };
+}
+
+const writtenRand = /R\u00a0[\d\u00a0]+,\d\d/g;
+
+/** A sentence for a screen reader, with its amounts in words. Undefined if it has no amount. */
+export function speakAmounts(t: TFunction, sentence: string) {
+  const spoken = sentence.replace(writtenRand, (rand) =>
+    formatters(t).spokenRand(parseRand(rand) ?? 0)
+  );
+  return spoken === sentence ? undefined : spoken;
 }

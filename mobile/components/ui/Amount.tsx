@@ -1,6 +1,6 @@
 import { formatRand } from '@dwj/core/rules/money';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { toneTint, type Tone } from '~/constants/tokens';
 import { useFormat } from '~/hooks/useFormat';
 import { Text, type TextProps } from './Text';
@@ -9,7 +9,10 @@ import { Text, type TextProps } from './Text';
 export function Amount({ cents, ...props }: Omit<TextProps, 'children'> & { cents: number }) {
   const { spokenRand } = useFormat();
   return (
-    <Text role="img" aria-label={spokenRand(cents)} {...props}>
+    <Text
+      role={Platform.OS === 'web' ? 'img' : undefined}
+      aria-label={spokenRand(cents)}
+      {...props}>
       {formatRand(cents)}
     </Text>
   );

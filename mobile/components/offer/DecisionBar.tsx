@@ -1,0 +1,57 @@
+import type { Offer } from '@dwj/core/contract/offers';
+import { minutesBetween } from '@dwj/core/rules/local-time';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Note } from '~/components/ui/Banner';
+import { ButtonPair } from '~/components/ui/ButtonPair';
+import { useConnection } from '~/hooks/useConnection';
+import { useFormat } from '~/hooks/useFormat';
+import { useNow } from '~/hooks/useNow';
+
+const hurryMinutes = 15;
+
+type DecisionBarProps = {
+  offer: Offer;
+  disabled: boolean;
+  accepting: boolean;
+  declining: boolean;
+  onAccept: () => void;
+  onDecline: () => void;
+};
+
+export function DecisionBar({ offer, disabled, accepting, declining, ...on }: DecisionBarProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { online } = useConnection();
+
+  return (
+    <>
+      <View className="items-center gap-1">
+        <Note
+          icon="timer-sand"
+          tone={minutesBetween(now, offer.expiresAt) <= hurryMinutes ? 'accent' : 'muted'}
+          message={t('offer.timeLeft', { wait: format.countdown(offer.expiresAt, now) })}
+        />
+        {!online && (
+          <Note icon="cloud-off-outline" tone="warning" message={t('offer.accept.offline')} />
+        )}
+      </View>
+      <ButtonPair
+        lesser={{
+          label: t('offer.decline.button'),
+          disabled: disabled || accepting,
+          busy: declining,
+          onPress: on.onDecline,
+        }}
+        main={{
+          label: t('offer.accept.button', { total: format.rand(offer.totalCents) }),
+          spokenLabel: t('offer.accept.spoken', { total: format.spokenRand(offer.totalCents) }),
+          disabled: disabled || declining,
+          busy: accepting,
+          onPress: on.onAccept,
+        }}
+      />
+    </>
+  );
+}

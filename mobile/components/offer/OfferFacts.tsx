@@ -1,0 +1,56 @@
+import type { Offer } from '@dwj/core/contract/offers';
+import { payoutRunFor } from '@dwj/core/rules/payout-day';
+import { useTranslation } from 'react-i18next';
+import { FactRow } from '~/components/ui/MenuRow';
+import { Text } from '~/components/ui/Text';
+import { useFormat } from '~/hooks/useFormat';
+import type { JobAround } from '~/utils/day-fit';
+import { TightDayWarnings } from './TightDayWarnings';
+
+/** `day` is undefined until her jobs are known, and then nothing is claimed about her day. */
+export function WhenFacts({ offer, day }: { offer: Offer; day?: JobAround[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const otherJobs = day?.map(({ job }) =>
+    t('offer.day.otherJob', { hours: format.timeRange(job.startAt, job.endAt), suburb: job.suburb })
+  );
+  return (
+    <>
+      <FactRow
+        icon="calendar-clock-outline"
+        title={format.dateAndHours(offer.startAt, offer.endAt)}
+        detail={otherJobs && (otherJobs.join('\n') || t('offer.day.free'))}
+      />
+      <TightDayWarnings day={day} />
+      <FactRow
+        icon="bank-outline"
+        title={t('offer.paidOn', { date: format.date(payoutRunFor(offer.endAt)) })}
+        detail={t('offer.paidTo')}
+      />
+    </>
+  );
+}
+
+export function HouseholdFacts({ offer }: { offer: Offer }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const rating = offer.householdRating?.toFixed(1).replace('.', ',');
+  return (
+    <>
+      <FactRow
+        icon="map-marker-outline"
+        title={t('offer.place', {
+          suburb: offer.suburb,
+          distance: format.distance(offer.distanceKm),
+        })}
+        detail={t('offer.addressLater')}
+      />
+      <FactRow
+        icon="home-outline"
+        title={offer.householdFirstName}
+        detail={rating ? t('offer.rating', { rating }) : t('offer.newHousehold')}>
+        <Text>{offer.tasks.join(' · ')}</Text>
+      </FactRow>
+    </>
+  );
+}

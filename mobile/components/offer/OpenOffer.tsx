@@ -1,0 +1,77 @@
+import type { Offer } from '@dwj/core/contract/offers';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '~/components/ui/Banner';
+import { QueryState } from '~/components/ui/QueryState';
+import { Screen } from '~/components/ui/Screen';
+import type { Acceptance } from '~/hooks/useAcceptance';
+import type { Declining } from '~/hooks/useDeclining';
+import { useFreshness, type Readable } from '~/hooks/useFreshness';
+import { useJobs } from '~/hooks/useJobs';
+import { useTaxiFares } from '~/hooks/useTaxiFares';
+import { jobsAround } from '~/utils/day-fit';
+import { AcceptSheet } from './AcceptSheet';
+import { DecisionBar } from './DecisionBar';
+import { DeclineSheet } from './DeclineSheet';
+import { FareRow } from './FareRow';
+import { HouseholdFacts, WhenFacts } from './OfferFacts';
+import { PayPanel } from './PayPanel';
+
+type OpenOfferProps = {
+  offer: Offer;
+  query: Readable<unknown>;
+  acceptance: Acceptance;
+  declining: Declining;
+};
+
+/** What she gets, when she gets it and what she commits to, in that order. */
+export function OpenOffer({ offer, query, acceptance, declining }: OpenOfferProps) {
+  const { t } = useTranslation();
+  const { stale } = useFreshness(query);
+  const { data: jobs } = useJobs();
+  const { fareTo, setFare } = useTaxiFares();
+  const [sheet, setSheet] = useState<'accept' | 'decline' | null>(null);
+  const close = () => setSheet(null);
+  const day = jobs && jobsAround(offer, jobs);
+
+  return (
+    <Screen
+      title={t('offer.title')}
+      footer={
+        <DecisionBar
+          offer={offer}
+          disabled={stale}
+          accepting={acceptance.busy}
+          declining={declining.busy}
+          onAccept={() => setSheet('accept')}
+          onDecline={() => setSheet('decline')}
+        />
+      }>
+      {acceptance.unanswered && !sheet && <Banner message={t('offer.accept.unsure')} />}
+      <QueryState query={query}>
+        {() => (
+          <>
+            <PayPanel offer={offer} />
+            <WhenFacts offer={offer} day={day} />
+            <HouseholdFacts offer={offer} />
+            <FareRow
+              offer={offer}
+              fareCents={fareTo(offer.suburb)}
+              onChange={(cents) => setFare(offer.suburb, cents)}
+            />
+          </>
+        )}
+      </QueryState>
+      {sheet === 'accept' && (
+        <AcceptSheet
+          offer={offer}
+          day={day}
+          acceptance={acceptance}
+          // Closing it now would hide the answer that she is waiting for.
+          onClose={() => !acceptance.busy && close()}
+        />
+      )}
+      {sheet === 'decline' && <DeclineSheet onDecline={declining.decline} onClose={close} />}
+    </Screen>
+  );
+}
