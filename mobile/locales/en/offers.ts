@@ -1,1 +1,5 @@
-export default {};
+export default {
+  notifications: {
+    channel: 'Offers and pay',
+  },
+};

@@ -1,0 +1,121 @@
+import { signedOutCloseCode, socketBeatSeconds, socketProtocol } from '@dwj/core/contract/live';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import type { z } from 'zod';
+import { freshAccessToken, socketUrl } from './client';
+
+const handshakeMs = 15_000;
+const longestSilenceMs = (socketBeatSeconds + 15) * 1000;
+/** A socket that drops sooner than this counts as a failed try, so flapping backs off too. */
+const steadyAfterMs = 10_000;
+
+type SocketOptions<Event> = {
+  path: string;
+  /** A frame that does not fit, as from a newer server, only shows that the socket is alive. */
+  events: z.ZodType<Event>;
+  onEvent: (event: Event) => void;
+  /** Called on every opening and drop. Anything sent before an opening was missed. */
+  onConnection: (open: boolean) => void;
+  longestWaitMs?: number;
+};
+
+/** Up to half is taken off at random, so that phones do not all return at once after a restart. */
+const waitBefore = (attempt: number, longestMs: number) =>
+  Math.min(1000 * 3 ** attempt, longestMs) * (1 - Math.random() / 2);
+
+function parseFrame(data: unknown): unknown {
+  try {
+    return JSON.parse(String(data));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Keeps a signed-in socket open until `close`, through drops, silence and expired tokens. */
+export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
+  const { path, events, onEvent, onConnection, longestWaitMs = 30_000 } = options;
+  let state: 'waiting' | 'connecting' | 'open' | 'closed' = 'waiting';
+  let socket: WebSocket | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failedTries = 0;
+  let openedAt = 0;
+  let refusedToken: string | undefined;
+
+  function after(ms: number, action: () => void) {
+    clearTimeout(timer);
+    timer = setTimeout(action, ms);
+  }
+
+  /** A dead socket may never report its own closing, so nothing waits for that. */
+  function release() {
+    clearTimeout(timer);
+    if (!socket) return;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.close();
+    socket = undefined;
+  }
+
+  function drop() {
+    const wasOpen = state === 'open';
+    release();
+    state = 'waiting';
+    if (wasOpen && Date.now() - openedAt > steadyAfterMs) failedTries = 0;
+    after(waitBefore(failedTries++, longestWaitMs), connect);
+    if (wasOpen) onConnection(false);
+  }
+
+  function dial(token: string) {
+    socket = new WebSocket(socketUrl(path), [socketProtocol, token]);
+    after(handshakeMs, drop);
+    socket.onopen = () => {
+      state = 'open';
+      openedAt = Date.now();
+      after(longestSilenceMs, drop);
+      onConnection(true);
+    };
+    socket.onmessage = ({ data }) => {
+      after(longestSilenceMs, drop);
+      const frame = events.safeParse(parseFrame(data));
+      if (frame.success) onEvent(frame.data);
+    };
+    // Every error is followed by a close.
+    socket.onerror = () => {};
+    socket.onclose = ({ code }) => {
+      if (code === signedOutCloseCode) refusedToken = token;
+      drop();
+    };
+  }
+
+  function connect() {
+    if (state !== 'waiting' || !onlineManager.isOnline()) return;
+    clearTimeout(timer);
+    state = 'connecting';
+    freshAccessToken(refusedToken)
+      .then((token) => state === 'connecting' && dial(token))
+      .catch(() => state === 'connecting' && drop());
+  }
+
+  const subscriptions = [
+    onlineManager.subscribe((online) => {
+      failedTries = 0;
+      if (online) connect();
+      else if (socket) drop();
+    }),
+    focusManager.subscribe((focused) => focused && connect()),
+  ];
+  connect();
+
+  return {
+    /** False if the socket is down. Nothing is queued. */
+    send(event: object) {
+      if (state === 'open') socket?.send(JSON.stringify(event));
+      return state === 'open';
+    },
+    /** Skips the wait, for when something else shows that the server is back. */
+    retryNow: connect,
+    close() {
+      state = 'closed';
+      release();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import {
+  liveEvent,
+  livePath,
+  staleTopics,
+  type LiveEvent,
+  type StaleTopic,
+} from '@dwj/core/contract/live';
+import { minuteMs } from '@dwj/core/rules/local-time';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { keepSocketOpen } from '../backend/socket';
+
+/** "missed" means that news of these topics may have gone unheard, so they must be read again. */
+export type PushMessage =
+  Exclude<LiveEvent, { type: 'beat' }> | { type: 'missed'; topics: readonly StaleTopic[] };
+
+export interface PushGateway {
+  /** Starts listening for the helper whom the token names. A repeat changes nothing. */
+  register(token: string): void;
+  /** Gives the function that stops this handler. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+  unregister(): void;
+}
+
+// She pays for every byte: these keep an hour without a socket under 50 KB.
+export const pollEveryMs = 3 * minuteMs;
+const pollsPerFullRead = 5;
+const longestRedialMs = 15 * minuteMs;
+
+/** Push without a vendor: the live socket, and polling for as long as the socket is down. */
+function createLocalGateway(): PushGateway {
+  const handlers = new Set<(message: PushMessage) => void>();
+  const deliver = (message: PushMessage) => handlers.forEach((handler) => handler(message));
+  let registration: { token: string; stop: () => void } | undefined;
+
+  function listen() {
+    let poller: ReturnType<typeof setInterval> | undefined;
+    let polls = 0;
+
+    function poll() {
+      if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
+      polls += 1;
+      deliver({ type: 'missed', topics: polls % pollsPerFullRead ? ['offers'] : staleTopics });
+    }
+
+    function onConnection(open: boolean) {
+      clearInterval(poller);
+      if (open) deliver({ type: 'missed', topics: staleTopics });
+      else poller = setInterval(poll, pollEveryMs);
+    }
+
+    onConnection(false);
+    const socket = keepSocketOpen({
+      path: livePath,
+      events: liveEvent,
+      onEvent: (event) => event.type !== 'beat' && deliver(event),
+      onConnection,
+      longestWaitMs: longestRedialMs,
+    });
+    return () => {
+      socket.close();
+      clearInterval(poller);
+    };
+  }
+
+  function unregister() {
+    registration?.stop();
+    registration = undefined;
+  }
+
+  return {
+    register(token) {
+      if (registration?.token === token) return;
+      unregister();
+      registration = { token, stop: listen() };
+    },
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+    unregister,
+  };
+}
+
+export const pushGateway = createLocalGateway();
