@@ -115,6 +115,11 @@ export default defineConfig(
     },
   },
   {
+    // Only Expo's bundler needs each variable to be named in full.
+    ignores: ['mobile/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['**/*.{js,mjs,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly', jest: 'readonly' } },
   }
