@@ -16,6 +16,10 @@ export interface Endpoint {
   body?: z.ZodType;
   /** An allow-list: the server sends no field that is not named here. */
   answer: z.ZodType;
+  /** The body is a form of text fields and files, not JSON. */
+  consumes?: 'multipart/form-data';
+  /** The answer is a file of this type, not JSON. */
+  produces?: 'image/jpeg';
 }
 
 export const apiPrefix = '/api';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountRefusals, generalRefusals } from './refusals/general';
+import { joiningRefusals, photoRefusals, staffRefusals } from './refusals/joining';
 import { offerPostingRefusals, offerRefusals } from './refusals/offers';
 
 type RefusalTable = Record<string, readonly [status: number, message: string]>;
@@ -8,6 +9,8 @@ type RefusalTable = Record<string, readonly [status: number, message: string]>;
 export const appRefusals = {
   ...generalRefusals,
   ...accountRefusals,
+  ...photoRefusals,
+  ...joiningRefusals,
   ...offerRefusals,
 } satisfies RefusalTable;
 
@@ -15,6 +18,7 @@ export const appRefusals = {
 export const refusals = {
   ...appRefusals,
   ...offerPostingRefusals,
+  ...staffRefusals,
 } satisfies RefusalTable;
 
 export type AppRefusalCode = keyof typeof appRefusals;

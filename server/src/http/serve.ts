@@ -1,7 +1,8 @@
 import type { AnswerOf, Endpoint, ParsedRequestOf } from '@dwj/core/contract/endpoint';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { Services } from '../services';
 import type { Caller } from './callers';
+import { acceptUploads } from './uploads';
 
 /** Adds a module's routes under /api. */
 export type Routes = (api: FastifyInstance, services: Services) => void;
@@ -18,22 +19,38 @@ export function serve<E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => Promise<AnswerOf<E> | void> | AnswerOf<E>
 ) {
-  const { method, path, audience, summary, params, query, body, answer } = endpoint;
-  api.route({
+  const { method, path, audience, summary, params, query, body, answer, consumes, produces } =
+    endpoint;
+  const schema = {
+    summary,
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(consumes && { consumes: [consumes] }),
+    ...(produces && { produces: [produces] }),
+    response: { 200: answer },
+  };
+  const route: RouteOptions = {
     method,
     url: path,
     config: { audience },
-    schema: {
-      summary,
-      ...(params && { params }),
-      ...(query && { querystring: query }),
-      ...(body && { body }),
-      response: { 200: answer },
-    },
+    schema,
     async handler(request, reply) {
       const { params, query, body, caller } = request;
       // Fastify has checked each part against the schemas above.
-      return (await handle({ params, query, body, caller, request, reply } as Call<E>)) ?? {};
+      const result = await handle({ params, query, body, caller, request, reply } as Call<E>);
+      return result instanceof File ? sendFile(reply, result) : (result ?? {});
     },
+  };
+  if (!consumes) return void api.route(route);
+  api.register(async (scope) => {
+    await acceptUploads(scope);
+    scope.route(route);
   });
 }
+
+export const sendFile = async (reply: FastifyReply, file: File) =>
+  reply
+    .type(file.type)
+    .header('x-content-type-options', 'nosniff')
+    .send(Buffer.from(await file.arrayBuffer()));

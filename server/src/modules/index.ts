@@ -7,6 +7,8 @@ import { liveRoutes } from './live/routes';
 import { matchingRoutes } from './matching/routes';
 import { expireOffers } from './offers/expire-offers';
 import { householdOfferRoutes } from './offers/routes';
+import { dropUnusedPhotos } from './photos/queries';
+import { photoRoutes } from './photos/routes';
 import { forgetOldCodes } from './sign-in/codes';
 import { signInRoutes } from './sign-in/routes';
 import { forgetOldSessions } from './sign-in/sessions';
@@ -14,6 +16,7 @@ import { forgetOldSessions } from './sign-in/sessions';
 export const routes: Routes[] = [
   signInRoutes,
   helperRoutes,
+  photoRoutes,
   householdOfferRoutes,
   matchingRoutes,
   liveRoutes,
@@ -23,6 +26,7 @@ export const routes: Routes[] = [
 /** In the order they run. */
 export const sweeps: Sweep[] = [
   expireOffers,
+  dropUnusedPhotos,
   forgetOldCodes,
   forgetOldSessions,
   forgetOldAllowances,

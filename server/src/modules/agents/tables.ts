@@ -1,5 +1,6 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
+import { helpers } from '../helpers/tables';
 
 export const agents = pgTable('agents', {
   id: randomId(),
@@ -8,3 +9,19 @@ export const agents = pgTable('agents', {
   createdAt: instant().notNull(),
   revokedAt: instant(),
 });
+
+/** An agent's leave to fill in an account. It ends with the registration, or when she signs in. */
+export const unfinishedRegistrations = pgTable(
+  'unfinished_registrations',
+  {
+    helperId: uuid()
+      .primaryKey()
+      .references(() => helpers.id),
+    agentId: uuid()
+      .notNull()
+      .references(() => agents.id),
+    /** When she last gave the agent a code. */
+    consentedAt: instant().notNull(),
+  },
+  (table) => [index().on(table.agentId, table.consentedAt)]
+);

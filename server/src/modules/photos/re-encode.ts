@@ -1,0 +1,36 @@
+import { maxPhotoPixels } from '@dwj/core/contract/photos';
+import sharp from 'sharp';
+import { Refusal } from '../../refusal';
+
+// No other decoder, such as SVG's or TIFF's, ever sees an upload.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
+});
+// Each image is read once, and an ID should not linger in memory.
+sharp.cache(false);
+
+// The small print of an ID stays readable, and a chat photo costs her little data.
+const longestSide = { identity: 2000, attachment: 1280 };
+
+/** An upright JPEG with no EXIF, so no position. A refusal names `field`. */
+export async function reEncode(file: File, kind: keyof typeof longestSide, field: string) {
+  const refuseUnreadable = (error: Error): never => {
+    const isImage = !error.message.includes('unsupported image format');
+    throw new Refusal(isImage ? 'photo_cut_short' : 'photo_not_image', { field });
+  };
+  if (file.size === 0) throw new Refusal('photo_not_image', { field });
+
+  const image = sharp(Buffer.from(await file.arrayBuffer()), { limitInputPixels: false });
+  // Only the header is read here, so a huge image is refused before it is decoded.
+  const { width, height } = await image.metadata().catch(refuseUnreadable);
+  if (width * height > maxPhotoPixels) throw new Refusal('photo_too_large', { field });
+
+  return image
+    .autoOrient()
+    .resize(longestSide[kind], longestSide[kind], { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 78 })
+    .toBuffer()
+    .catch(refuseUnreadable);
+}
