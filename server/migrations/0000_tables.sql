@@ -1,3 +1,25 @@
+CREATE TABLE "audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"helper_id" uuid,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text,
+	CONSTRAINT "staff_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "allowances" (
 	"key" text PRIMARY KEY NOT NULL,
 	"used" integer NOT NULL,
@@ -11,6 +33,25 @@ CREATE TABLE "agents" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"revoked_at" timestamp (3) with time zone,
 	CONSTRAINT "agents_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "unfinished_registrations" (
+	"helper_id" uuid PRIMARY KEY NOT NULL,
+	"agent_id" uuid NOT NULL,
+	"consented_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bank_accounts" (
+	"helper_id" uuid PRIMARY KEY NOT NULL,
+	"bank" text NOT NULL,
+	"holder" text NOT NULL,
+	"encrypted_number" "bytea" NOT NULL,
+	"last_four" text NOT NULL,
+	"branch_code" text NOT NULL,
+	"account_type" text NOT NULL,
+	"version" uuid NOT NULL,
+	"verified" boolean NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "helpers" (
@@ -93,6 +134,14 @@ CREATE TABLE "offers" (
 	CONSTRAINT "offers_external_id" UNIQUE("platform_id","external_id")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"encrypted_jpeg" "bytea" NOT NULL,
+	"drop_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "codes" (
 	"phone" text NOT NULL,
 	"purpose" text NOT NULL,
@@ -116,22 +165,53 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "id_submissions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"attempt" integer NOT NULL,
+	"client_id" uuid,
+	"approved_name" text,
+	"id_type" text NOT NULL,
+	"id_front_photo_id" uuid NOT NULL,
+	"id_back_photo_id" uuid,
+	"selfie_photo_id" uuid NOT NULL,
+	"status" text DEFAULT 'Pending' NOT NULL,
+	"reject_reason" text,
+	"reject_note" text,
+	"excused" boolean DEFAULT false NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "id_submissions_attempt" UNIQUE("helper_id","attempt")
+);
+--> statement-breakpoint
 CREATE TABLE "wage_floors" (
 	"effective_from" date PRIMARY KEY NOT NULL,
 	"min_wage_cents_per_hour" integer NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "declines" ADD CONSTRAINT "declines_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "declines" ADD CONSTRAINT "declines_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_platform_id_household_platforms_id_fk" FOREIGN KEY ("platform_id") REFERENCES "public"."household_platforms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "id_submissions" ADD CONSTRAINT "id_submissions_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_log_helper_id_id_index" ON "audit_log" USING btree ("helper_id","id");--> statement-breakpoint
+CREATE INDEX "unfinished_registrations_agent_id_consented_at_index" ON "unfinished_registrations" USING btree ("agent_id","consented_at");--> statement-breakpoint
+CREATE INDEX "bank_accounts_changed_at_index" ON "bank_accounts" USING btree ("changed_at") WHERE not verified;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_offer" ON "jobs" USING btree ("offer_id") WHERE state <> 'CancelledByHelper';--> statement-breakpoint
 CREATE INDEX "jobs_helper_id_start_at_id_index" ON "jobs" USING btree ("helper_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_live" ON "jobs" USING btree ("helper_id","start_at","end_at") WHERE state in ('Scheduled', 'InProgress');--> statement-breakpoint
 CREATE INDEX "declines_helper_id_hides_until_offer_id_index" ON "declines" USING btree ("helper_id","hides_until","offer_id");--> statement-breakpoint
 CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at") WHERE state = 'Open';--> statement-breakpoint
+CREATE INDEX "photos_helper_id_index" ON "photos" USING btree ("helper_id");--> statement-breakpoint
+CREATE INDEX "photos_drop_at_index" ON "photos" USING btree ("drop_at") WHERE drop_at is not null;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "tokens_session_id_index" ON "tokens" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");
+CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "id_submissions_one_pending" ON "id_submissions" USING btree ("helper_id") WHERE status = 'Pending';
