@@ -74,6 +74,7 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
   return {
     accept: write.run,
     busy: write.busy,
+    error: write.error,
     failure: write.failure,
     unanswered,
     job: jobFrom(offerId, jobs.data) ?? jobFrom(offerId, lastWord.data),

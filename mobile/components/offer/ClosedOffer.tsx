@@ -6,6 +6,7 @@ import { Screen } from '~/components/ui/Screen';
 
 const outcomes = {
   gone: { icon: 'briefcase-off-outline', title: 'refusals.offer_gone', message: 'offer.goneWhy' },
+  clash: { icon: 'calendar-alert', title: 'refusals.schedule_clash', message: 'offer.clashWhy' },
   declined: {
     icon: 'briefcase-remove-outline',
     title: 'offer.decline.done',

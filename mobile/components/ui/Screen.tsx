@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '~/constants/tokens';
 import { useConnection } from '~/hooks/useConnection';
@@ -38,6 +44,17 @@ export function Screen(props: ScreenProps) {
   const { children, footer, scroll = true, onRefresh, inTabs, ...header } = props;
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const { height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // With very large text a pinned footer would leave no room to read, so it follows the content.
+  const pinned = !scroll || footerHeight < Math.max(220, height / 3);
+  const footerBar = footer && (
+    <View
+      className="gap-2 border-t border-line px-4 py-3"
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      {footer}
+    </View>
+  );
   return (
     // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.page }}>
@@ -51,11 +68,12 @@ export function Screen(props: ScreenProps) {
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}>
             <View className="gap-4 p-4">{children}</View>
+            {!pinned && footerBar}
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}
+        {pinned && footerBar}
       </View>
     </KeyboardAvoidingView>
   );

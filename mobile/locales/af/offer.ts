@@ -65,6 +65,7 @@ export default {
     undo: 'Ontdoen',
   },
   goneWhy: 'Iemand anders het dit gevat, die huishouding het dit onttrek, of die tyd is verby.',
+  clashWhy: 'Jy kan nie twee werke op dieselfde tyd vat nie.',
   backToOffers: 'Terug na aanbiedinge',
   refusals: {
     offer_gone: 'Aanbod nie meer beskikbaar nie',

@@ -13,7 +13,7 @@ export default {
   code: '6-syferkode',
   codeHint: 'Moet nooit hierdie kode vir iemand gee nie.',
   codeInvalid: 'Tik die 6 syfers uit die SMS in.',
-  verify: 'Teken in',
+  verify: 'Meld aan',
   resend: 'Stuur ’n nuwe kode',
   resendIn: 'Stuur ’n nuwe kode oor {{wait}}',
   resent: 'Ons het ’n nuwe kode gestuur.',

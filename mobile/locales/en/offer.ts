@@ -61,6 +61,7 @@ export default {
     undo: 'Undo',
   },
   goneWhy: 'Someone else took it, the household withdrew it, or its time ran out.',
+  clashWhy: 'You cannot take two jobs at the same time.',
   backToOffers: 'Back to offers',
   refusals: {
     offer_gone: 'Offer no longer available',

@@ -15,7 +15,7 @@ export default {
   place: '{{suburb}}, {{distance}}',
   addressLater: 'Idilesi ivela wakuba uvumile',
   rating: 'Iinkwenkwezi ezi-{{rating}} kwezi-5',
-  newHousehold: 'Ikhaya elitsha',
+  newHousehold: 'Usapho olutsha',
   timeLeft: 'Ixesha lokuphendula: {{wait}}',
   day: {
     free: 'Kuphela komsebenzi wakho ngaloo mini',
@@ -64,7 +64,8 @@ export default {
     done: 'Ulalile eli thuba',
     undo: 'Buyisela',
   },
-  goneWhy: 'Lithathwe ngomnye, lirhoxiswe likhaya, okanye ixesha lalo liphelile.',
+  goneWhy: 'Lithathwe ngomnye, lirhoxiswe lusapho, okanye ixesha lalo liphelile.',
+  clashWhy: 'Awunakuthatha imisebenzi emibini ngexesha elinye.',
   backToOffers: 'Buyela kumathuba',
   refusals: {
     offer_gone: 'Eli thuba alisafumaneki',

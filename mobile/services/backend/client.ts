@@ -21,10 +21,12 @@ export async function callEndpoint<E extends Endpoint>(
   const current = session.get();
   if (!current) throw signedOut();
   const { accessToken } = current.credentials;
-  const answer = await send(endpoint, parts, accessToken).catch(async (error: unknown) => {
+  const sendWith = (token: string) =>
+    send(endpoint, parts, { accessToken: token, known: current.known });
+  const answer = await sendWith(accessToken).catch(async (error: unknown) => {
     if (!failedWith(error, 'signed_out')) throw error;
     const renewed = await replaceAccessToken(current, accessToken);
-    return send(endpoint, parts, renewed).catch(async (again: unknown) => {
+    return sendWith(renewed).catch(async (again: unknown) => {
       if (failedWith(again, 'signed_out') && session.get() === current) await closeSession();
       throw again;
     });

@@ -4,12 +4,14 @@ import { observable } from '~/utils/observable';
 import { failedWith, RequestFailure } from '~/utils/request-failure';
 import { tokenVault, type Credentials } from '../device/token-vault';
 import { openUserStorage, wipeUserStorage } from '../device/user-storage';
+import { knownAnswers, type KnownAnswers } from './known-answers';
 import { queryClient, restoreCache } from './query-cache';
 import { send } from './transport';
 
 /** One person's stay on this phone. Work begun in one must never finish in the next. */
 export type Session = {
   credentials: Credentials;
+  known: KnownAnswers;
   stopSaving: () => void;
   refreshing?: Promise<string>;
 };
@@ -22,7 +24,7 @@ export const signedOut = () => new RequestFailure('signed_out', 401);
 
 async function open(credentials: Credentials) {
   openUserStorage();
-  session.set({ credentials, stopSaving: await restoreCache() });
+  session.set({ credentials, known: knownAnswers(), stopSaving: await restoreCache() });
 }
 
 /** Forgets her on this phone, without telling the server. */

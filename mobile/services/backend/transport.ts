@@ -10,6 +10,7 @@ import { create, isAxiosError, type AxiosResponse } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { serverOrigin } from '~/config/server-address';
 import { RequestFailure } from '~/utils/request-failure';
+import type { KnownAnswers } from './known-answers';
 import { noteServerTime } from './server-time';
 
 export const apiUrl = serverOrigin + apiPrefix;
@@ -51,22 +52,27 @@ function toFailure({ status, data, headers }: AxiosResponse<unknown>) {
   return new RequestFailure(refusal.code, status, details);
 }
 
+export type Caller = { accessToken: string; known: KnownAnswers };
+
 /** One call, with no thought of who is signed in. It fails only with a RequestFailure. */
 export async function send<E extends Endpoint>(
   endpoint: E,
   { params, query, body, form, onProgress }: RequestParts & CallOptions,
-  accessToken?: string
+  caller?: Caller
 ): Promise<AnswerOf<E>> {
   if (!onlineManager.isOnline()) throw new RequestFailure('offline');
+  const url = http.getUri({ url: fillPath(endpoint.path, params), params: query });
+  const known = endpoint.method === 'GET' ? caller?.known : undefined;
+  const last = known?.find(url);
   const response = await http
     .request<AnswerOf<E>>({
       method: endpoint.method,
-      url: fillPath(endpoint.path, params),
-      params: query,
+      url,
       data: form ?? body,
       timeout: form ? uploadTimeoutMs : timeoutMs,
       headers: {
-        Authorization: accessToken && `Bearer ${accessToken}`,
+        Authorization: caller && `Bearer ${caller.accessToken}`,
+        'If-None-Match': last?.etag,
         // Left unset, axios calls both a phone's FormData and an empty body "urlencoded".
         'Content-Type': form ? 'multipart/form-data' : body !== undefined && 'application/json',
       },
@@ -78,6 +84,8 @@ export async function send<E extends Endpoint>(
       throw new RequestFailure(error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
     });
   noteServerTime(response.headers[serverTimeHeader]);
+  if (response.status === 304 && last) return last.answer as AnswerOf<E>;
   if (response.status >= 300 || typeof response.data !== 'object') throw toFailure(response);
+  known?.keep(url, response.headers.etag, response.data);
   return response.data;
 }

@@ -10,6 +10,7 @@ import { useAcceptance } from '~/hooks/useAcceptance';
 import { useDeclining } from '~/hooks/useDeclining';
 import { useNow } from '~/hooks/useNow';
 import { useOffer } from '~/hooks/useOffer';
+import { failedWith } from '~/utils/request-failure';
 
 export default function OfferRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -30,6 +31,9 @@ function OfferScreen({ id }: { id: string }) {
   if (declining.declined) {
     const undo = { onPress: declining.undo, busy: declining.busy };
     return <ClosedOffer outcome="declined" undo={undo} />;
+  }
+  if ([query.error, acceptance.error].some((error) => failedWith(error, 'schedule_clash'))) {
+    return <ClosedOffer outcome="clash" />;
   }
   if (offer) {
     return <OpenOffer offer={offer} query={query} acceptance={acceptance} declining={declining} />;
