@@ -1,0 +1,145 @@
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { codes, tokens } from '../src/modules/sign-in/tables';
+import { newPhone, ok, outcome, serverForTests } from './support/server';
+
+const server = serverForTests('PostgreSQL');
+let phone;
+beforeEach(() => {
+  phone = newPhone();
+  return server.setClock('2027-01-08 10:00');
+});
+
+const askForCode = (typed = phone) => server.open.post('/auth/code', { phone: typed });
+const verify = (code) => server.open.post('/auth/verify', { phone, code });
+const refresh = (refreshToken) => server.open.post('/auth/refresh', { refreshToken });
+const whoAmI = ({ accessToken }) => server.as(accessToken).get('/me');
+const wrongCode = async () => ((await server.lastCode(phone)) === '000000' ? '000001' : '000000');
+
+async function signIn() {
+  await ok(askForCode());
+  return ok(verify(await server.lastCode(phone)));
+}
+
+describe('codes', () => {
+  test('a new number gets a blank account, and the same one however it is typed', async () => {
+    const first = await ok(whoAmI(await signIn()));
+    expect(first).toMatchObject({ phone, hasProfile: false, verification: 'None' });
+
+    await ok(askForCode(` 0${phone.slice(3, 5)} ${phone.slice(5)}`));
+    const again = await ok(verify(await server.lastCode(phone)));
+    expect((await ok(whoAmI(again))).id).toBe(first.id);
+  });
+
+  test('known and unknown numbers get the same answer', async () => {
+    const known = await server.addHelper();
+    expect(await ok(askForCode(known.phone))).toEqual(await ok(askForCode()));
+  });
+
+  test('a code works once, even for simultaneous tries, and neither it nor a token is stored', async () => {
+    await ok(askForCode());
+    const code = await server.lastCode(phone);
+    expect(JSON.stringify(await server.db.select({ hash: codes.hash }).from(codes))).not.toContain(
+      code
+    );
+    const answers = await Promise.all([verify(code), verify(code), verify(code)]);
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+    const { accessToken } = answers.find(({ status }) => status === 200).body;
+    expect(JSON.stringify(await server.db.select().from(tokens))).not.toContain(accessToken);
+  });
+
+  test.each([
+    ['10:04:59', '200'],
+    ['10:05:00', '400 wrong_code'],
+  ])('a code sent at 10:00 and typed at %s gives %s', async (time, expected) => {
+    await ok(askForCode());
+    await server.setClock(`2027-01-08 ${time}`);
+    expect(await outcome(verify(await server.lastCode(phone)))).toBe(expected);
+  });
+
+  test('a resend waits 60 seconds', async () => {
+    await ok(askForCode());
+    await server.setClock('2027-01-08 10:00:59');
+    const early = await askForCode();
+    expect([early.status, early.headers.get('retry-after')]).toEqual([429, '1']);
+    await server.setClock('2027-01-08 10:01:00');
+    await ok(askForCode());
+  });
+
+  test('the fifth wrong code locks sign-in for 15 minutes, and a resend does not reset the count', async () => {
+    await server.setClock('2027-01-08 09:58');
+    await ok(askForCode());
+    for (let tries = 0; tries < 4; tries++)
+      expect(await outcome(verify(await wrongCode()))).toBe('400 wrong_code');
+    await server.setClock('2027-01-08 10:00');
+    await ok(askForCode());
+    expect(await outcome(verify(await wrongCode()))).toBe('429 code_locked');
+
+    await server.setClock('2027-01-08 10:14:59');
+    const locked = await verify(await server.lastCode(phone));
+    expect([locked.status, locked.headers.get('retry-after')]).toEqual([429, '1']);
+    expect(await outcome(askForCode())).toBe('429 code_locked');
+    await server.setClock('2027-01-08 10:15:00');
+    await signIn();
+  });
+
+  test('guessing in parallel gets no more than five tries', async () => {
+    await ok(askForCode());
+    const guess = await wrongCode();
+    const outcomes = await Promise.all(Array.from({ length: 30 }, () => outcome(verify(guess))));
+    expect(outcomes.filter((answer) => answer === '400 wrong_code')).toHaveLength(4);
+  });
+
+  test('a number gets at most 15 codes a day', async () => {
+    for (let minute = 10; minute < 25; minute++) {
+      await server.setClock(`2027-01-08 10:${minute}`);
+      await ok(askForCode());
+    }
+    await server.setClock('2027-01-08 11:00');
+    expect(await outcome(askForCode())).toBe('429 too_many_requests');
+    await server.setClock('2027-01-09 10:10');
+    await ok(askForCode());
+  });
+
+  test('a failed SMS says so and costs her no wait', async () => {
+    vi.spyOn(server.services.sms, 'send').mockRejectedValueOnce(new Error('gateway down'));
+    expect(await outcome(askForCode())).toBe('503 sms_failed');
+    await signIn();
+  });
+});
+
+describe('tokens', () => {
+  test('a used refresh token works for 60 more seconds, and the new one after that', async () => {
+    const first = await signIn();
+    await server.setClock('2027-01-08 13:00');
+    expect(await outcome(whoAmI(first))).toBe('401 signed_out');
+
+    await ok(refresh(first.refreshToken));
+    await server.setClock('2027-01-08 13:00:59');
+    const second = await ok(refresh(first.refreshToken));
+    await server.setClock('2027-01-08 13:01:00');
+    expect(await outcome(refresh(first.refreshToken))).toBe('401 signed_out');
+    await server.setClock('2027-02-08 13:00');
+    await ok(whoAmI(await ok(refresh(second.refreshToken))));
+  });
+
+  test('each kind of token does only its own job', async () => {
+    const { accessToken, refreshToken } = await signIn();
+    expect(await outcome(refresh(accessToken))).toBe('401 signed_out');
+    expect(await outcome(server.as(refreshToken).get('/me'))).toBe('401 signed_out');
+    expect(await outcome(server.as(accessToken).post('/household/offers', {}))).toBe(
+      '401 signed_out'
+    );
+    expect(await outcome(server.household.get('/offers'))).toBe('401 signed_out');
+  });
+
+  test('signing out ends that sign-in and its socket at once, and no other', async () => {
+    const [here, elsewhere] = [await signIn(), await signIn()];
+    const { closed } = await server.as(here.accessToken).openSocket();
+    await ok(server.open.post('/auth/sign-out', { refreshToken: here.refreshToken }));
+    expect(await closed).toBe(4401);
+    expect(await outcome(whoAmI(here))).toBe('401 signed_out');
+    expect(await outcome(refresh(here.refreshToken))).toBe('401 signed_out');
+    await expect(server.as(here.accessToken).openSocket()).rejects.toThrow('401');
+    await ok(whoAmI(elsewhere));
+  });
+});
