@@ -1,0 +1,82 @@
+import type { Place } from '@dwj/core/rules/place-search';
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { HomeFinder } from '~/hooks/useHomeFinder';
+import type { ChosenHome } from '~/types/places';
+import { ActionButton } from '../ui/ActionButton';
+import { Banner, Note } from '../ui/Banner';
+import { Card } from '../ui/Card';
+import { FactRow } from '../ui/MenuRow';
+import { Text } from '../ui/Text';
+import { FieldError } from '../ui/TextField';
+import { PlaceSheet } from './PlaceSheet';
+
+type HomePickerProps = {
+  finder: HomeFinder;
+  /** What she has just chosen, or her saved home; null while there is neither. */
+  value: Pick<ChosenHome, 'homeSuburb'> | null;
+  onChange: (home: ChosenHome) => void;
+  error?: string;
+  /** For an agent, who is seldom standing in the helper's home: the search comes first. */
+  forSomeoneElse?: boolean;
+};
+
+export function HomePicker({ finder, value, onChange, error, forSomeoneElse }: HomePickerProps) {
+  const { t } = useTranslation();
+  const [searching, setSearching] = useState(false);
+  const whose = forSomeoneElse ? 'places.hers' : 'places.yours';
+
+  function choose({ name, municipality, lat, lng }: Place) {
+    setSearching(false);
+    finder.forgetPin();
+    onChange({ homeLat: lat, homeLng: lng, homeSuburb: `${name}, ${municipality}` });
+  }
+
+  return (
+    <View className="gap-2">
+      <Text variant="label">{t(`${whose}.label`)}</Text>
+      {value && (
+        <Card>
+          <FactRow
+            icon={value.homeSuburb ? 'home-map-marker' : 'crosshairs-gps'}
+            tone="success"
+            title={value.homeSuburb ?? t('places.pinned')}
+            detail={t(value.homeSuburb ? 'places.pinIsMoreExact' : 'places.pinnedDetail')}
+          />
+        </Card>
+      )}
+      <View className={clsx('gap-2', forSomeoneElse && 'flex-col-reverse')}>
+        <ActionButton
+          variant="secondary"
+          icon="crosshairs-gps"
+          label={t(finder.locating ? 'places.locating' : `${whose}.usePin`)}
+          busy={finder.locating}
+          onPress={() => finder.locate(onChange)}
+        />
+        <ActionButton
+          variant="secondary"
+          icon="magnify"
+          label={t('places.search')}
+          onPress={() => {
+            finder.loadPlaces();
+            setSearching(true);
+          }}
+        />
+      </View>
+      {finder.pinProblem && <Banner message={t(`places.pinProblems.${finder.pinProblem}`)} />}
+      <FieldError message={error} />
+      <Note icon="lock-outline" message={t(`${whose}.private`)} />
+      {searching && (
+        <PlaceSheet
+          search={finder.search}
+          failed={finder.placesFailed}
+          onRetry={finder.loadPlaces}
+          onChoose={choose}
+          onClose={() => setSearching(false)}
+        />
+      )}
+    </View>
+  );
+}
