@@ -2,6 +2,7 @@ import type { Role } from '@dwj/core/contract/endpoint';
 import { signInEndpoints } from '@dwj/core/contract/sign-in';
 import { observable } from '~/utils/observable';
 import { failedWith, RequestFailure } from '~/utils/request-failure';
+import { wipePhotos } from '../device/photo-files';
 import { tokenVault, type Credentials } from '../device/token-vault';
 import { openUserStorage, wipeUserStorage } from '../device/user-storage';
 import { knownAnswers, type KnownAnswers } from './known-answers';
@@ -32,7 +33,7 @@ export async function closeSession() {
   session.get()?.stopSaving();
   session.set(null);
   queryClient.clear();
-  await Promise.all([tokenVault.erase(), wipeUserStorage()]);
+  await Promise.all([tokenVault.erase(), wipeUserStorage(), wipePhotos()]);
 }
 
 export async function restoreSession() {
