@@ -4,7 +4,7 @@ import { callEndpoint } from '~/services/backend/client';
 
 export const jobsQuery = queryOptions({
   queryKey: ['jobs'],
-  queryFn: () => callEndpoint(jobEndpoints.list),
+  queryFn: () => callEndpoint(jobEndpoints.list, { query: {} }),
 });
 
 export const useJobs = () => useQuery({ ...jobsQuery, select: ({ jobs }) => jobs });

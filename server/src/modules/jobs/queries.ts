@@ -1,31 +1,62 @@
-import type { Job } from '@dwj/core/contract/jobs';
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import type { Cursor } from '@dwj/core/contract/fields';
+import { cancelledJobStates, isCancelled, pastJobsPerPage, type Job } from '@dwj/core/contract/jobs';
+import { and, desc, eq, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { isBefore, oneSnapshot, toPage } from '../../db/paging';
+import { found } from '../../refusal';
 import { offers } from '../offers/tables';
 import { termColumns, toTerms } from '../offers/terms';
-import { jobs } from './tables';
+import { countStrikes } from './strikes';
+import { isLiveState, jobs } from './tables';
 
-export async function readJobs(db: Database, helperId: string, which?: SQL): Promise<Job[]> {
-  const rows = await db
+const selectJobs = (db: Database, helperId: string, which?: SQL) =>
+  db
     .select({ job: jobs, terms: termColumns, address: offers.address })
     .from(jobs)
     .innerJoin(offers, eq(offers.id, jobs.offerId))
-    .where(and(eq(jobs.helperId, helperId), which))
-    .orderBy(jobs.startAt, jobs.id);
-  return rows.map(({ job, terms, address }) => ({
-    ...toTerms(terms, job.distanceKm),
-    id: job.id,
-    offerId: job.offerId,
-    state: job.state,
-    address: job.state.startsWith('Cancelled') ? null : address,
-    checkInAt: job.checkInAt?.toISOString() ?? null,
-    checkOutAt: job.checkOutAt?.toISOString() ?? null,
-  }));
-}
+    .where(and(eq(jobs.helperId, helperId), which));
 
-/** The job she got from this offer, unless she gave it back. */
+/** How far a job has come, as both the helper and the household see it. */
+export const toProgress = (job: typeof jobs.$inferSelect) => ({
+  id: job.id,
+  offerId: job.offerId,
+  state: job.state,
+  checkInAt: job.checkInAt?.toISOString() ?? null,
+  checkOutAt: job.checkOutAt?.toISOString() ?? null,
+  disputeReason: job.state === 'Disputed' ? job.disputeReason : null,
+});
+
+const toJobs = (rows: Awaited<ReturnType<typeof selectJobs>>): Job[] =>
+  rows.map(({ job, terms, address }) => ({
+    ...toTerms(terms, job.distanceKm),
+    ...toProgress(job),
+    address: isCancelled(job.state) ? null : address,
+  }));
+
+export const readJobs = (db: Database, helperId: string, which?: SQL) =>
+  selectJobs(db, helperId, which).orderBy(jobs.startAt, jobs.id).then(toJobs);
+
+export const readJob = (db: Database, helperId: string, jobId: string) =>
+  readJobs(db, helperId, eq(jobs.id, jobId)).then(found);
+
+/** The job she got from this offer, unless it was cancelled. */
 export async function findJobFromOffer(db: Database, helperId: string, offerId: string) {
-  const fromOffer = and(eq(jobs.offerId, offerId), ne(jobs.state, 'CancelledByHelper'));
+  const fromOffer = and(eq(jobs.offerId, offerId), notInArray(jobs.state, [...cancelledJobStates]));
   const [job] = await readJobs(db, helperId, fromOffer);
   return job;
+}
+
+/** The first page has every live job, so the one she must go to is always on her phone. */
+export function listJobs(db: Database, helperId: string, now: Date, before?: Cursor) {
+  const isLive = sql`${jobs.state} ${isLiveState}`;
+  const isOlder = isBefore(jobs.startAt, jobs.id, before);
+  return db.transaction(async (tx) => {
+    const live = before ? [] : await readJobs(tx, helperId, isLive);
+    const past = await selectJobs(tx, helperId, and(sql`not ${isLive}`, isOlder))
+      .orderBy(desc(jobs.startAt), desc(jobs.id))
+      .limit(pastJobsPerPage + 1)
+      .then(toJobs);
+    const { rows, nextCursor } = toPage(past, pastJobsPerPage, (job) => job.startAt);
+    return { jobs: [...live, ...rows], nextCursor, strikes: await countStrikes(tx, helperId, now) };
+  }, oneSnapshot);
 }

@@ -1,7 +1,10 @@
 import { jobEndpoints } from '@dwj/core/contract/jobs';
 import { serve, type Routes } from '../../http/serve';
-import { readJobs } from './queries';
+import { listJobs, readJob } from './queries';
 
-export const jobRoutes: Routes = (api, { db }) => {
-  serve(api, jobEndpoints.list, async ({ caller }) => ({ jobs: await readJobs(db, caller.id) }));
+export const jobRoutes: Routes = (api, { db, clock }) => {
+  serve(api, jobEndpoints.list, ({ caller, query }) =>
+    listJobs(db, caller.id, clock.now(), query.cursor)
+  );
+  serve(api, jobEndpoints.read, ({ caller, params }) => readJob(db, caller.id, params.id));
 };

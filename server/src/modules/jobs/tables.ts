@@ -1,6 +1,6 @@
 import { jobStates, liveJobStates } from '@dwj/core/contract/jobs';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { helpers } from '../helpers/tables';
 import { offers } from '../offers/tables';
@@ -27,6 +27,10 @@ export const jobs = pgTable(
     acceptedAt: instant().notNull(),
     checkInAt: instant(),
     checkOutAt: instant(),
+    /** When she cancelled it herself. A cancellation by anyone else is no strike. */
+    struckAt: instant(),
+    /** Kept after the dispute is resolved, since a job can be disputed only once. */
+    disputeReason: text(),
   },
   (table) => [
     uniqueIndex('jobs_one_per_offer')
@@ -36,5 +40,17 @@ export const jobs = pgTable(
     index('jobs_live')
       .on(table.helperId, table.startAt, table.endAt)
       .where(sql`state ${isLiveState}`),
+    index('jobs_by_state')
+      .on(table.state, table.endAt)
+      .where(sql`state in ('Scheduled', 'InProgress', 'Disputed')`),
+    index('jobs_strikes')
+      .on(table.helperId, table.struckAt)
+      .where(sql`struck_at is not null`),
   ]
 );
+
+/** The wage floors that finished jobs have already been checked against. */
+export const checkedFloors = pgTable('checked_floors', {
+  effectiveFrom: date().primaryKey(),
+  minWageCentsPerHour: integer().notNull(),
+});

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { done, id, idParams, instant } from './fields';
+
+export const alertKinds = [
+  'job_cancelled',
+  'job_disputed',
+  'dispute_resolved',
+  'pay_adjusted',
+  'payout_paid',
+  'payout_failed',
+  'message',
+  'support_reply',
+  'report_status',
+] as const;
+export type AlertKind = (typeof alertKinds)[number];
+
+/** It holds no address and no one's words, since it may show on a locked, shared phone. */
+export const alert = z.object({
+  id,
+  kind: z.enum(alertKinds),
+  /** The job, payout, adjustment, thread or report that it is about. */
+  subjectId: id,
+  amountCents: z.int().nullable(),
+  jobStartAt: instant.nullable(),
+  createdAt: instant,
+});
+export type Alert = z.output<typeof alert>;
+
+export const alertEndpoints = {
+  list: endpoint({
+    method: 'GET',
+    path: '/alerts',
+    audience: 'helper',
+    summary: 'List the alerts that she has not seen, urgent ones first and then newest first',
+    answer: z.object({ alerts: z.array(alert) }),
+  }),
+  markSeen: endpoint({
+    method: 'POST',
+    path: '/alerts/:id/seen',
+    audience: 'helper',
+    summary: 'Clear an alert',
+    params: idParams,
+    answer: done,
+  }),
+};

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { endpoint } from './endpoint';
+import { id, idParams, instant, text } from './fields';
+import { offerStates } from './household-offers';
+import { job } from './jobs';
+
+/** All that a household learns of a helper is her first name and the distance when she accepted. */
+export const householdJob = job
+  .pick({
+    id: true,
+    offerId: true,
+    state: true,
+    distanceKm: true,
+    startAt: true,
+    endAt: true,
+    totalCents: true,
+    checkInAt: true,
+    checkOutAt: true,
+    disputeReason: true,
+  })
+  .extend({ helperFirstName: z.string() });
+export type HouseholdJob = z.output<typeof householdJob>;
+
+/** Words that the helper will read. */
+export const reasonForHelper = text(3, 500);
+
+const oneJob = {
+  method: 'POST',
+  audience: 'household',
+  params: idParams,
+  answer: householdJob,
+} as const;
+
+export const householdJobEndpoints = {
+  readOffer: endpoint({
+    ...oneJob,
+    method: 'GET',
+    path: '/household/offers/:id',
+    summary: 'Read an offer, with its job once a helper has accepted',
+    answer: z.object({
+      id,
+      externalId: z.string().nullable(),
+      state: z.enum(offerStates),
+      totalCents: z.int(),
+      expiresAt: instant,
+      job: householdJob.nullable(),
+    }),
+  }),
+  read: endpoint({ ...oneJob, method: 'GET', path: '/household/jobs/:id', summary: 'Read a job' }),
+  confirmCheckIn: endpoint({
+    ...oneJob,
+    path: '/household/jobs/:id/confirm-check-in',
+    summary: 'Confirm that the helper came, when her phone cannot check in',
+  }),
+  cancel: endpoint({
+    ...oneJob,
+    path: '/household/jobs/:id/cancel',
+    summary: 'Cancel a job before it starts',
+  }),
+  dispute: endpoint({
+    ...oneJob,
+    path: '/household/jobs/:id/dispute',
+    summary: 'Dispute a job within 48 hours of check-out, which holds its pay',
+    body: z.object({ reason: reasonForHelper }),
+  }),
+};

@@ -1,0 +1,30 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { markStale } from '../helpers/mark-stale';
+import { urgentKinds } from './sms-words';
+import { alerts } from './tables';
+
+type NewAlert = Omit<typeof alerts.$inferInsert, 'id' | 'createdAt' | 'smsDueAt'>;
+
+/**
+ * Call it in the transaction that makes the news true. An unseen alert of the same kind about the
+ * same subject is replaced, under a new id, so that clearing the old one cannot clear the new.
+ */
+export async function raiseAlerts(tx: Database, now: Date, ...raised: NewAlert[]) {
+  if (raised.length === 0) return;
+  await tx
+    .insert(alerts)
+    .values(
+      raised.map((alert) => ({
+        ...alert,
+        createdAt: now,
+        smsDueAt: urgentKinds.includes(alert.kind) ? now : null,
+      }))
+    )
+    .onConflictDoUpdate({
+      target: [alerts.helperId, alerts.kind, alerts.subjectId],
+      set: { id: sql`excluded.id`, createdAt: now },
+    });
+  const helperIds = raised.map(({ helperId }) => helperId);
+  await markStale(tx, helperIds, ['alerts']);
+}

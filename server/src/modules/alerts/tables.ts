@@ -1,0 +1,29 @@
+import { alertKinds } from '@dwj/core/contract/alerts';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../../db/columns';
+import { helpers } from '../helpers/tables';
+
+/** An alert waits here until she has seen it. */
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: randomId(),
+    helperId: uuid()
+      .notNull()
+      .references(() => helpers.id),
+    kind: text({ enum: alertKinds }).notNull(),
+    subjectId: uuid().notNull(),
+    amountCents: integer(),
+    jobStartAt: instant(),
+    createdAt: instant().notNull(),
+    /** When to try its SMS next. Null once sent, and for kinds that have none. */
+    smsDueAt: instant(),
+  },
+  (table) => [
+    unique('alerts_one_per_subject').on(table.helperId, table.kind, table.subjectId),
+    index()
+      .on(table.smsDueAt)
+      .where(sql`sms_due_at is not null`),
+  ]
+);
