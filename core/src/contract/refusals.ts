@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountRefusals, generalRefusals } from './refusals/general';
+import { deletionRefusals, jobRefusals, settlementRefusals } from './refusals/jobs';
 import { joiningRefusals, photoRefusals, staffRefusals } from './refusals/joining';
 import { offerPostingRefusals, offerRefusals } from './refusals/offers';
 
@@ -12,12 +13,15 @@ export const appRefusals = {
   ...photoRefusals,
   ...joiningRefusals,
   ...offerRefusals,
+  ...jobRefusals,
+  ...deletionRefusals,
 } satisfies RefusalTable;
 
 /** With those that only households and staff can meet. */
 export const refusals = {
   ...appRefusals,
   ...offerPostingRefusals,
+  ...settlementRefusals,
   ...staffRefusals,
 } satisfies RefusalTable;
 

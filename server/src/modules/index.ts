@@ -1,6 +1,8 @@
 import type { Routes } from '../http/serve';
 import { forgetOldAllowances } from '../limits/allowance';
 import type { Sweep } from '../sweeps';
+import { alertRoutes } from './alerts/routes';
+import { sendAlertSms } from './alerts/send-sms';
 import { helperRoutes } from './helpers/routes';
 import { jobRoutes } from './jobs/routes';
 import { liveRoutes } from './live/routes';
@@ -21,6 +23,7 @@ export const routes: Routes[] = [
   matchingRoutes,
   liveRoutes,
   jobRoutes,
+  alertRoutes,
 ];
 
 /** In the order they run. */
@@ -30,4 +33,5 @@ export const sweeps: Sweep[] = [
   forgetOldCodes,
   forgetOldSessions,
   forgetOldAllowances,
+  sendAlertSms,
 ];

@@ -1,5 +1,10 @@
 import type { Cursor } from '@dwj/core/contract/fields';
-import { cancelledJobStates, isCancelled, pastJobsPerPage, type Job } from '@dwj/core/contract/jobs';
+import {
+  cancelledJobStates,
+  isCancelled,
+  pastJobsPerPage,
+  type Job,
+} from '@dwj/core/contract/jobs';
 import { and, desc, eq, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { isBefore, oneSnapshot, toPage } from '../../db/paging';

@@ -1,0 +1,74 @@
+import { entryTypes, payoutStatuses } from '@dwj/core/contract/wallet';
+import { sql } from 'drizzle-orm';
+import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant, randomId } from '../../db/columns';
+import { bankColumns } from '../bank/tables';
+import { helpers } from '../helpers/tables';
+
+const herId = () =>
+  uuid()
+    .notNull()
+    .references(() => helpers.id);
+
+/** What she has earned. A row is never deleted and its amount never changes. */
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    id: randomId(),
+    /** What the row is for, such as "earning:<job id>", so that a repeat adds nothing. */
+    key: text().notNull().unique(),
+    helperId: herId(),
+    type: text({ enum: entryTypes }).notNull(),
+    amountCents: integer().notNull(),
+    /** No foreign key, because the ledger outlives the jobs of a deleted account. */
+    jobId: uuid(),
+    jobStartAt: instant(),
+    reason: text(),
+    minWageCentsPerHour: integer(),
+    createdAt: instant().notNull(),
+    /** Pending before this instant and Available from it. Null while a dispute holds it. */
+    availableAt: instant(),
+    /** The Pending or Paid payout that carries it. */
+    payoutId: uuid(),
+  },
+  (table) => [
+    index().on(table.helperId, table.createdAt, table.id),
+    index().on(table.jobId),
+    index('ledger_unpaid')
+      .on(table.helperId, table.availableAt, table.amountCents)
+      .where(sql`payout_id is null`),
+  ]
+);
+
+export const payoutBatches = pgTable('payout_batches', {
+  number: integer().primaryKey(),
+  createdAt: instant().notNull(),
+  downloads: integer().notNull().default(0),
+});
+
+/** Money on its way to her bank, with the bank details as they were verified at that moment. */
+export const payouts = pgTable(
+  'payouts',
+  {
+    id: randomId(),
+    helperId: herId(),
+    /** The Friday run; null for a closing balance. */
+    runAt: instant(),
+    amountCents: integer().notNull(),
+    status: text({ enum: payoutStatuses }).notNull().default('Pending'),
+    ...bankColumns(),
+    batchNumber: integer().references(() => payoutBatches.number),
+    failureReason: text(),
+    createdAt: instant().notNull(),
+    settledAt: instant(),
+  },
+  (table) => [
+    unique('payouts_one_per_run').on(table.helperId, table.runAt),
+    check('payouts_are_positive', sql`amount_cents > 0`),
+    index().on(table.helperId, table.createdAt, table.id),
+    index().on(table.batchNumber, table.status),
+  ]
+);
+
+/** A Friday that has been paid. */
+export const payoutRuns = pgTable('payout_runs', { runAt: instant().primaryKey() });
