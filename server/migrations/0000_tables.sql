@@ -41,6 +41,18 @@ CREATE TABLE "unfinished_registrations" (
 	"consented_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"amount_cents" integer,
+	"job_start_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sms_due_at" timestamp (3) with time zone,
+	CONSTRAINT "alerts_one_per_subject" UNIQUE("helper_id","kind","subject_id")
+);
+--> statement-breakpoint
 CREATE TABLE "bank_accounts" (
 	"helper_id" uuid PRIMARY KEY NOT NULL,
 	"bank" text NOT NULL,
@@ -52,6 +64,11 @@ CREATE TABLE "bank_accounts" (
 	"version" uuid NOT NULL,
 	"verified" boolean NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_purges" (
+	"helper_id" uuid PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "helpers" (
@@ -86,6 +103,11 @@ CREATE TABLE "household_platforms" (
 	CONSTRAINT "household_platforms_keyHash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "checked_floors" (
+	"effective_from" date PRIMARY KEY NOT NULL,
+	"min_wage_cents_per_hour" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"offer_id" uuid NOT NULL,
@@ -96,7 +118,9 @@ CREATE TABLE "jobs" (
 	"distance_km" integer NOT NULL,
 	"accepted_at" timestamp (3) with time zone NOT NULL,
 	"check_in_at" timestamp (3) with time zone,
-	"check_out_at" timestamp (3) with time zone
+	"check_out_at" timestamp (3) with time zone,
+	"struck_at" timestamp (3) with time zone,
+	"dispute_reason" text
 );
 --> statement-breakpoint
 CREATE TABLE "declines" (
@@ -188,11 +212,59 @@ CREATE TABLE "wage_floors" (
 	"min_wage_cents_per_hour" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"job_id" uuid,
+	"job_start_at" timestamp (3) with time zone,
+	"reason" text,
+	"min_wage_cents_per_hour" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"available_at" timestamp (3) with time zone,
+	"payout_id" uuid,
+	CONSTRAINT "ledger_entries_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_batches" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"downloads" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payout_runs" (
+	"run_at" timestamp (3) with time zone PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"run_at" timestamp (3) with time zone,
+	"amount_cents" integer NOT NULL,
+	"status" text DEFAULT 'Pending' NOT NULL,
+	"bank" text NOT NULL,
+	"holder" text NOT NULL,
+	"encrypted_number" "bytea" NOT NULL,
+	"last_four" text NOT NULL,
+	"branch_code" text NOT NULL,
+	"account_type" text NOT NULL,
+	"batch_number" integer,
+	"failure_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"settled_at" timestamp (3) with time zone,
+	CONSTRAINT "payouts_one_per_run" UNIQUE("helper_id","run_at"),
+	CONSTRAINT "payouts_are_positive" CHECK (amount_cents > 0)
+);
+--> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_purges" ADD CONSTRAINT "pending_purges_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "declines" ADD CONSTRAINT "declines_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -201,12 +273,18 @@ ALTER TABLE "offers" ADD CONSTRAINT "offers_platform_id_household_platforms_id_f
 ALTER TABLE "photos" ADD CONSTRAINT "photos_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "id_submissions" ADD CONSTRAINT "id_submissions_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_number_payout_batches_number_fk" FOREIGN KEY ("batch_number") REFERENCES "public"."payout_batches"("number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_log_helper_id_id_index" ON "audit_log" USING btree ("helper_id","id");--> statement-breakpoint
 CREATE INDEX "unfinished_registrations_agent_id_consented_at_index" ON "unfinished_registrations" USING btree ("agent_id","consented_at");--> statement-breakpoint
+CREATE INDEX "alerts_sms_due_at_index" ON "alerts" USING btree ("sms_due_at") WHERE sms_due_at is not null;--> statement-breakpoint
 CREATE INDEX "bank_accounts_changed_at_index" ON "bank_accounts" USING btree ("changed_at") WHERE not verified;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_offer" ON "jobs" USING btree ("offer_id") WHERE state <> 'CancelledByHelper';--> statement-breakpoint
 CREATE INDEX "jobs_helper_id_start_at_id_index" ON "jobs" USING btree ("helper_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_live" ON "jobs" USING btree ("helper_id","start_at","end_at") WHERE state in ('Scheduled', 'InProgress');--> statement-breakpoint
+CREATE INDEX "jobs_by_state" ON "jobs" USING btree ("state","end_at") WHERE state in ('Scheduled', 'InProgress', 'Disputed');--> statement-breakpoint
+CREATE INDEX "jobs_strikes" ON "jobs" USING btree ("helper_id","struck_at") WHERE struck_at is not null;--> statement-breakpoint
 CREATE INDEX "declines_helper_id_hides_until_offer_id_index" ON "declines" USING btree ("helper_id","hides_until","offer_id");--> statement-breakpoint
 CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at") WHERE state = 'Open';--> statement-breakpoint
 CREATE INDEX "photos_helper_id_index" ON "photos" USING btree ("helper_id");--> statement-breakpoint
@@ -214,4 +292,9 @@ CREATE INDEX "photos_drop_at_index" ON "photos" USING btree ("drop_at") WHERE dr
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "tokens_session_id_index" ON "tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "id_submissions_one_pending" ON "id_submissions" USING btree ("helper_id") WHERE status = 'Pending';
+CREATE UNIQUE INDEX "id_submissions_one_pending" ON "id_submissions" USING btree ("helper_id") WHERE status = 'Pending';--> statement-breakpoint
+CREATE INDEX "ledger_entries_helper_id_created_at_id_index" ON "ledger_entries" USING btree ("helper_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_job_id_index" ON "ledger_entries" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "ledger_unpaid" ON "ledger_entries" USING btree ("helper_id","available_at","amount_cents") WHERE payout_id is null;--> statement-breakpoint
+CREATE INDEX "payouts_helper_id_created_at_id_index" ON "payouts" USING btree ("helper_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_batch_number_status_index" ON "payouts" USING btree ("batch_number","status");
