@@ -1,5 +1,6 @@
 import { languages, meEndpoints, type Language } from '@dwj/core/contract/me';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedIn } from '~/contexts/SignInProvider';
 import { callEndpoint } from '~/services/backend/client';
@@ -7,17 +8,20 @@ import { switchLanguage } from '~/services/device/language';
 import { meQuery } from './useMe';
 import { useWrite } from './useWrite';
 
-/** The app's language. It changes offline too; her account learns of it when it can be reached. */
-export function useLanguageChoice() {
-  const { i18n } = useTranslation();
-  const { role } = useSignedIn();
+function useSaveLanguage() {
   const queryClient = useQueryClient();
-
-  const tellServer = useWrite({
+  return useWrite({
     send: (language: Language) => callEndpoint(meEndpoints.saveLanguage, { body: { language } }),
     onSuccess: (me) => queryClient.setQueryData(meQuery.queryKey, me),
     quiet: true,
   });
+}
+
+/** The app's language. It changes offline too; her account learns of it when it can be reached. */
+export function useLanguageChoice() {
+  const { i18n } = useTranslation();
+  const { role } = useSignedIn();
+  const tellServer = useSaveLanguage();
   const change = useWrite({
     send: switchLanguage,
     onSuccess: (_, language) => role === 'helper' && tellServer.run(language),
@@ -25,4 +29,22 @@ export function useLanguageChoice() {
 
   const language = languages.find((known) => known === i18n.language) ?? 'en';
   return { language, choose: change.run };
+}
+
+/** For signing in on a shared phone: she gets her account's language, unless she has just chosen. */
+export function useAccountLanguage() {
+  const { language } = useLanguageChoice();
+  const [onArrival] = useState(language);
+  const queryClient = useQueryClient();
+  const tellServer = useSaveLanguage();
+
+  const adopt = useWrite({
+    async send() {
+      const me = await queryClient.fetchQuery(meQuery);
+      if (me.hasProfile) await switchLanguage(me.language);
+    },
+    quiet: true,
+  });
+
+  return () => (language === onArrival ? adopt.run() : tellServer.run(language));
 }

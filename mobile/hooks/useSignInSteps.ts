@@ -7,6 +7,7 @@ import { serverNow } from '~/services/backend/server-time';
 import { beginSession } from '~/services/backend/session';
 import { failedWith, type RequestFailure } from '~/utils/request-failure';
 import { useFormat } from './useFormat';
+import { useAccountLanguage } from './useLanguageChoice';
 import { useNow } from './useNow';
 import { useWrite } from './useWrite';
 
@@ -20,6 +21,7 @@ export function useSignInSteps() {
   const { announce } = useNotice();
   const format = useFormat();
   const now = useNow();
+  const settleLanguage = useAccountLanguage();
   const [sent, setSent] = useState<{ phone: string; resendAt: number } | null>(null);
   const [lockedUntil, setLockedUntil] = useState(0);
 
@@ -27,8 +29,11 @@ export function useSignInSteps() {
     failedWith(error, 'code_locked') && setLockedUntil(endOfWait(error));
 
   const verify = useWrite({
-    send: async (body: { phone: string; code: string }) =>
-      beginSession(await callEndpoint(signInEndpoints.verify, { body })),
+    async send(body: { phone: string; code: string }) {
+      const credentials = await callEndpoint(signInEndpoints.verify, { body });
+      await beginSession(credentials);
+      if (credentials.role === 'helper') settleLanguage();
+    },
     onError: noteLock,
     quiet: true,
   });

@@ -1,6 +1,5 @@
 import type { AnswerOf, Endpoint, RequestOf } from '@dwj/core/contract/endpoint';
 import { failedWith } from '~/utils/request-failure';
-import { serverNow } from './server-time';
 import { closeSession, replaceAccessToken, session, signedOut } from './session';
 import { apiUrl, send, type CallOptions } from './transport';
 
@@ -36,14 +35,6 @@ export async function callEndpoint<E extends Endpoint>(
   return answer;
 }
 
-const expiryMarginMs = 30_000;
-
-function expiryOf(accessToken: string) {
-  const claims = (accessToken.split('.')[1] ?? '').replace(/-/g, '+').replace(/_/g, '/');
-  const { exp }: { exp: number } = JSON.parse(atob(claims));
-  return exp * 1000;
-}
-
 /**
  * For sockets and images, which cannot see a 401. Pass the token that the server turned away, if
  * any: that forces a refresh, and signs her out if her sign-in has ended.
@@ -52,8 +43,7 @@ export async function freshAccessToken(refused?: string) {
   const current = session.get();
   if (!current) throw signedOut();
   const { accessToken } = current.credentials;
-  const usable = accessToken !== refused && expiryOf(accessToken) > serverNow() + expiryMarginMs;
-  return usable ? accessToken : replaceAccessToken(current, accessToken);
+  return accessToken === refused ? replaceAccessToken(current, refused) : accessToken;
 }
 
 export const socketUrl = (path: string) => apiUrl.replace(/^http/i, 'ws') + path;

@@ -1,8 +1,8 @@
 import type { Role } from '@dwj/core/contract/endpoint';
 import { signInEndpoints } from '@dwj/core/contract/sign-in';
 import { observable } from '~/utils/observable';
-import { failedWith, RequestFailure } from '~/utils/request-failure';
 import { wipePhotos } from '../device/photo-files';
+import { failedWith, isRefusal, RequestFailure } from '~/utils/request-failure';
 import { tokenVault, type Credentials } from '../device/token-vault';
 import { openUserStorage, wipeUserStorage } from '../device/user-storage';
 import { knownAnswers, type KnownAnswers } from './known-answers';
@@ -57,8 +57,10 @@ export async function endSession() {
 async function rotateTokens(current: Session) {
   // Another browser tab may have rotated them since this one started.
   const { refreshToken } = (await tokenVault.read()) ?? current.credentials;
+  const ask = () => send(signInEndpoints.refresh, { body: { refreshToken } });
   try {
-    const tokens = await send(signInEndpoints.refresh, { body: { refreshToken } });
+    // If the answer is lost, the old token is good for one more minute only, so ask again now.
+    const tokens = await ask().catch((error) => (isRefusal(error) ? Promise.reject(error) : ask()));
     if (session.get() !== current) throw signedOut();
     current.credentials = { ...current.credentials, ...tokens };
     await tokenVault.write(current.credentials);
