@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { chatRefusals } from './refusals/chat';
 import { accountRefusals, generalRefusals } from './refusals/general';
 import { deletionRefusals, jobRefusals, settlementRefusals } from './refusals/jobs';
 import { joiningRefusals, photoRefusals, staffRefusals } from './refusals/joining';
@@ -13,6 +14,7 @@ export const appRefusals = {
   ...photoRefusals,
   ...joiningRefusals,
   ...offerRefusals,
+  ...chatRefusals,
   ...jobRefusals,
   ...deletionRefusals,
 } satisfies RefusalTable;

@@ -14,7 +14,7 @@ declare module '../events' {
 const maxSocketsPerAccount = 8;
 const maxUnsentBytes = 1_000_000;
 const serviceRestartCloseCode = 1012;
-const policyCloseCode = 1008;
+export const policyCloseCode = 1008;
 
 /** Sockets filed under a key, such as a helper's or a job's id. A closed one leaves by itself. */
 export class SocketGroups {
