@@ -3,6 +3,8 @@ import { forgetOldAllowances } from '../limits/allowance';
 import type { Sweep } from '../sweeps';
 import { alertRoutes } from './alerts/routes';
 import { sendAlertSms } from './alerts/send-sms';
+import { householdChatRoutes } from './chat/household-routes';
+import { chatRoutes } from './chat/routes';
 import { helperRoutes } from './helpers/routes';
 import { jobRoutes } from './jobs/routes';
 import { liveRoutes } from './live/routes';
@@ -11,9 +13,11 @@ import { expireOffers } from './offers/expire-offers';
 import { householdOfferRoutes } from './offers/routes';
 import { dropUnusedPhotos } from './photos/queries';
 import { photoRoutes } from './photos/routes';
+import { reportRoutes } from './reports/routes';
 import { forgetOldCodes } from './sign-in/codes';
 import { signInRoutes } from './sign-in/routes';
 import { forgetOldSessions } from './sign-in/sessions';
+import { supportRoutes } from './support/routes';
 
 export const routes: Routes[] = [
   signInRoutes,
@@ -24,6 +28,10 @@ export const routes: Routes[] = [
   liveRoutes,
   jobRoutes,
   alertRoutes,
+  chatRoutes,
+  householdChatRoutes,
+  reportRoutes,
+  supportRoutes,
 ];
 
 /** In the order they run. */
