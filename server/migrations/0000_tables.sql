@@ -66,6 +66,20 @@ CREATE TABLE "bank_accounts" (
 	"changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"sender" text NOT NULL,
+	"client_id" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"job_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_thread_id_seq_pk" PRIMARY KEY("thread_id","seq"),
+	CONSTRAINT "messages_sent_once" UNIQUE("thread_id","sender","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "pending_purges" (
 	"helper_id" uuid PRIMARY KEY NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
@@ -166,6 +180,19 @@ CREATE TABLE "photos" (
 	"drop_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"helper_id" uuid NOT NULL,
+	"client_id" text,
+	"job_id" uuid,
+	"category" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_ids" uuid[] NOT NULL,
+	"status" text DEFAULT 'Open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_sent_once" UNIQUE("helper_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "codes" (
 	"phone" text NOT NULL,
 	"purpose" text NOT NULL,
@@ -187,6 +214,11 @@ CREATE TABLE "tokens" (
 	"kind" text NOT NULL,
 	"session_id" uuid NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "support_queue" (
+	"helper_id" uuid PRIMARY KEY NOT NULL,
+	"waiting_since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "id_submissions" (
@@ -264,6 +296,7 @@ ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_
 ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_accounts" ADD CONSTRAINT "bank_accounts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_purges" ADD CONSTRAINT "pending_purges_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,7 +304,9 @@ ALTER TABLE "declines" ADD CONSTRAINT "declines_helper_id_helpers_id_fk" FOREIGN
 ALTER TABLE "declines" ADD CONSTRAINT "declines_offer_id_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_platform_id_household_platforms_id_fk" FOREIGN KEY ("platform_id") REFERENCES "public"."household_platforms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_queue" ADD CONSTRAINT "support_queue_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "id_submissions" ADD CONSTRAINT "id_submissions_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -280,6 +315,8 @@ CREATE INDEX "audit_log_helper_id_id_index" ON "audit_log" USING btree ("helper_
 CREATE INDEX "unfinished_registrations_agent_id_consented_at_index" ON "unfinished_registrations" USING btree ("agent_id","consented_at");--> statement-breakpoint
 CREATE INDEX "alerts_sms_due_at_index" ON "alerts" USING btree ("sms_due_at") WHERE sms_due_at is not null;--> statement-breakpoint
 CREATE INDEX "bank_accounts_changed_at_index" ON "bank_accounts" USING btree ("changed_at") WHERE not verified;--> statement-breakpoint
+CREATE INDEX "messages_helper_id_index" ON "messages" USING btree ("helper_id");--> statement-breakpoint
+CREATE INDEX "messages_photo_id_index" ON "messages" USING btree ("photo_id") WHERE photo_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_one_per_offer" ON "jobs" USING btree ("offer_id") WHERE state <> 'CancelledByHelper';--> statement-breakpoint
 CREATE INDEX "jobs_helper_id_start_at_id_index" ON "jobs" USING btree ("helper_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_live" ON "jobs" USING btree ("helper_id","start_at","end_at") WHERE state in ('Scheduled', 'InProgress');--> statement-breakpoint
@@ -289,9 +326,12 @@ CREATE INDEX "declines_helper_id_hides_until_offer_id_index" ON "declines" USING
 CREATE INDEX "offers_expires_at_index" ON "offers" USING btree ("expires_at") WHERE state = 'Open';--> statement-breakpoint
 CREATE INDEX "photos_helper_id_index" ON "photos" USING btree ("helper_id");--> statement-breakpoint
 CREATE INDEX "photos_drop_at_index" ON "photos" USING btree ("drop_at") WHERE drop_at is not null;--> statement-breakpoint
+CREATE INDEX "reports_helper_id_created_at_id_index" ON "reports" USING btree ("helper_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_unresolved" ON "reports" USING btree ("created_at") WHERE status <> 'Resolved';--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "tokens_session_id_index" ON "tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "support_queue_waiting_since_index" ON "support_queue" USING btree ("waiting_since");--> statement-breakpoint
 CREATE UNIQUE INDEX "id_submissions_one_pending" ON "id_submissions" USING btree ("helper_id") WHERE status = 'Pending';--> statement-breakpoint
 CREATE INDEX "ledger_entries_helper_id_created_at_id_index" ON "ledger_entries" USING btree ("helper_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_job_id_index" ON "ledger_entries" USING btree ("job_id");--> statement-breakpoint
