@@ -1,4 +1,42 @@
 import type english from '../en/hours';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  title: 'Ure en afstand',
+  canTravel: 'Ek kan reis',
+  km: '{{km}} km',
+  nearer: '1 km minder',
+  farther: '1 km meer',
+  straightLine: 'In ’n reguit lyn van die huis af',
+  offers_one: '{{count}} aanbod',
+  offers_other: '{{count}} aanbiedinge',
+  openNow: 'nou oop',
+  cannotCount: 'Kan nie nou tel nie',
+  week: 'My week',
+  copyMonday: 'Kopieer Ma na weeksdae',
+  notWorking: 'Werk nie',
+  add: 'Voeg ure by op {{day}}',
+  change: 'Verander {{day}} {{times}}',
+  none: 'Sonder ure kry jy geen aanbiedinge nie.',
+  useWeekdays: 'Gebruik Ma–Vr, {{times}}',
+  usual: { fullDay: 'Heeldag', morning: 'Oggend', afternoon: 'Middag' },
+  start: 'Van',
+  end: 'Tot',
+  done: 'Klaar',
+  remove: 'Verwyder',
+  joined: 'Saamgevoeg tot {{times}}, sodat langer werk ook inpas.',
+  problems: {
+    outside_hours: 'Kies tye van {{earliestStart}} tot {{latestEnd}}.',
+    ends_before_start: 'Die einde moet later as die begin wees.',
+    overlap: 'Hierdie tye oorvleuel met jou ander ure op dié dag.',
+    too_many_blocks: '’n Dag kan net twee stelle ure hê.',
+  },
+  filledRadius: 'Ons het jou afstand na {{km}} km verander. Stoor om die aanbiedinge te sien.',
+  filledDay: 'Ons het {{day}} na {{times}} verander. Stoor om die aanbiedinge te sien.',
+  jobsStay: 'Werk wat jy aanvaar het, bly soos dit is.',
+  leave: {
+    question: 'Gaan uit sonder om te stoor?',
+    message: 'Jou ure en afstand bly soos hulle was.',
+    confirm: 'Gaan uit',
+  },
+} satisfies Words<typeof english>;

@@ -1,4 +1,42 @@
 import type english from '../en/hours';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  title: 'Iiyure nomgama',
+  canTravel: 'Ndingahamba',
+  km: '{{km}} km',
+  nearer: 'Nciphisa nge-1 km',
+  farther: 'Yongeza i-1 km',
+  straightLine: 'Ngomgca othe ngqo ukusuka ekhaya',
+  offers_one: 'Ithuba eli-{{count}}',
+  offers_other: 'Amathuba ayi-{{count}}',
+  openNow: 'okuvulekileyo ngoku',
+  cannotCount: 'Asikwazi ukubala ngoku',
+  week: 'Iveki yam',
+  copyMonday: 'Kopa uMvu ukuya kuHla',
+  notWorking: 'Andisebenzi',
+  add: 'Yongeza iiyure: {{day}}',
+  change: 'Tshintsha {{day}} {{times}}',
+  none: 'Xa ungenazo iiyure, awufumani mathuba.',
+  useWeekdays: 'Sebenzisa uMvu–Hla, {{times}}',
+  usual: { fullDay: 'Imini yonke', morning: 'Kusasa', afternoon: 'Emva kwemini' },
+  start: 'Ukusuka',
+  end: 'Ukuya',
+  done: 'Kulungile',
+  remove: 'Susa',
+  joined: 'Zidityaniswe zaba ngu-{{times}}, ukuze nemisebenzi emide ingene.',
+  problems: {
+    outside_hours: 'Khetha amaxesha ukusuka ku-{{earliestStart}} ukuya ku-{{latestEnd}}.',
+    ends_before_start: 'Ixesha lokugqiba malibe semva kwelokuqala.',
+    overlap: 'La maxesha angqubana nezinye iiyure zakho ngolu suku.',
+    too_many_blocks: 'Usuku lunokuba namaxesha amabini kuphela.',
+  },
+  filledRadius: 'Sitshintshe umgama wakho waba yi-{{km}} km. Gcina ukuze ubone amathuba.',
+  filledDay: 'Sitshintshe {{day}} kwaba ngu-{{times}}. Gcina ukuze ubone amathuba.',
+  jobsStay: 'Imisebenzi osele uyamkele ihlala injalo.',
+  leave: {
+    question: 'Uphuma ungagcinanga?',
+    message: 'Iiyure nomgama wakho ziya kuhlala njengoko bezinjalo.',
+    confirm: 'Phuma',
+  },
+} satisfies Words<typeof english>;

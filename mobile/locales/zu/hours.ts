@@ -1,4 +1,42 @@
 import type english from '../en/hours';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  title: 'Amahora nebanga',
+  canTravel: 'Ngingahamba',
+  km: '{{km}} km',
+  nearer: 'Nciphisa ngo-1 km',
+  farther: 'Engeza u-1 km',
+  straightLine: 'Ngomugqa oqondile kusuka ekhaya',
+  offers_one: 'Ithuba eli-{{count}}',
+  offers_other: 'Amathuba angu-{{count}}',
+  openNow: 'okuvulekile manje',
+  cannotCount: 'Asikwazi ukubala manje',
+  week: 'Iviki lami',
+  copyMonday: 'Kopisha uMso kuze kube uHla',
+  notWorking: 'Angisebenzi',
+  add: 'Engeza amahora: {{day}}',
+  change: 'Shintsha {{day}} {{times}}',
+  none: 'Uma ungenawo amahora, awutholi amathuba.',
+  useWeekdays: 'Sebenzisa uMso–Hla, {{times}}',
+  usual: { fullDay: 'Usuku lonke', morning: 'Ekuseni', afternoon: 'Ntambama' },
+  start: 'Kusuka',
+  end: 'Kuze kube',
+  done: 'Kulungile',
+  remove: 'Susa',
+  joined: 'Kuhlanganiswe kwaba ngu-{{times}}, ukuze nemisebenzi emide ingene.',
+  problems: {
+    outside_hours: 'Khetha izikhathi kusuka ku-{{earliestStart}} kuya ku-{{latestEnd}}.',
+    ends_before_start: 'Isikhathi sokuqeda kumele sibe ngemuva kwesokuqala.',
+    overlap: 'Lezi zikhathi zishayisana namanye amahora akho ngalolu suku.',
+    too_many_blocks: 'Usuku lungaba nezikhathi ezimbili kuphela.',
+  },
+  filledRadius: 'Sishintshe ibanga lakho laba ngu-{{km}} km. Londoloza ukuze ubone amathuba.',
+  filledDay: 'Sishintshe {{day}} kwaba ngu-{{times}}. Londoloza ukuze ubone amathuba.',
+  jobsStay: 'Imisebenzi osuyamukele ihlala injalo.',
+  leave: {
+    question: 'Uphuma ungalondolozile?',
+    message: 'Amahora nebanga lakho kuzohlala kunjengoba bekunjalo.',
+    confirm: 'Phuma',
+  },
+} satisfies Words<typeof english>;

@@ -6,9 +6,9 @@ import { PlacesFileError, readPlaces, type PlaceRow } from './read-places';
 export const ownTablePath = resolve(__dirname, '../../assets/places/model-written.csv');
 
 /** For the command line: a fault in the file ends the process with one line that names it. */
-export function withPlacesFile<Result>(path: string, use: (rows: PlaceRow[]) => Result) {
+export function withPlacesFile<Result>(path: string, handle: (rows: PlaceRow[]) => Result) {
   try {
-    return use(readPlaces(readFileSync(path, 'utf8')));
+    return handle(readPlaces(readFileSync(path, 'utf8')));
   } catch (error) {
     const isAboutFile =
       error instanceof PlacesFileError ||

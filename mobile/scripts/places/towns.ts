@@ -30,11 +30,14 @@ const otherNames: Record<string, string[]> = {
   Tongaat: ['oThongathi'],
 };
 
+/** GeoNames puts this one about 10 km north of the township, which would spoil every distance. */
+const misplaced = ['Inanda'];
+
 /** South Africa's towns in GeoNames. One that has no district there shows its province. */
 export function readTowns(): Place[] {
   const regions = new Map([...provinces, ...districts].map(({ code, name }) => [code, name]));
   return cities
-    .filter(({ country }) => country === 'ZA')
+    .filter(({ country, name }) => country === 'ZA' && !misplaced.includes(name))
     .map(({ name, lat, lng, admin1, admin2 }) => ({
       name,
       municipality: regions.get(`ZA.${admin1}.${admin2}`) ?? regions.get(`ZA.${admin1}`) ?? '',

@@ -1,0 +1,78 @@
+import { maxRadiusKm, minRadiusKm } from '@dwj/core/rules/distance';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { OfferChart } from '~/hooks/useOfferChart';
+import { IconButton } from '../ui/ActionButton';
+import { Spinner } from '../ui/Progress';
+import { Slider } from '../ui/Slider';
+import { Text } from '../ui/Text';
+import { RadiusChart } from './RadiusChart';
+
+type RadiusPanelProps = { radiusKm: number; onChange: (km: number) => void; chart?: OfferChart };
+
+function OfferCount({ chart, radiusKm }: { chart: OfferChart; radiusKm: number }) {
+  const { t } = useTranslation();
+  if (chart.state === 'counting') return <Spinner />;
+  const count = chart.offersWithinKm?.[radiusKm] ?? 0;
+  return (
+    <>
+      {chart.state === 'ready' && <Text variant="heading">{t('hours.offers', { count })}</Text>}
+      <Text variant="small" tone="muted" className="max-w-full text-right">
+        {t(chart.state === 'ready' ? 'hours.openNow' : 'hours.cannotCount')}
+      </Text>
+    </>
+  );
+}
+
+export function RadiusPanel({ radiusKm, onChange, chart }: RadiusPanelProps) {
+  const { t } = useTranslation();
+  const distance = t('hours.km', { km: radiusKm });
+
+  return (
+    <View className="rounded-card bg-accent-tint px-4 pb-3 pt-3">
+      <View className="flex-row flex-wrap items-end gap-x-3">
+        <View className="max-w-full">
+          <Text variant="small" tone="muted">
+            {t('hours.canTravel')}
+          </Text>
+          <Text variant="title" tone="accent">
+            {distance}
+          </Text>
+        </View>
+        {chart && (
+          <View role="status" aria-live="polite" className="ml-auto max-w-full items-end">
+            <OfferCount chart={chart} radiusKm={radiusKm} />
+          </View>
+        )}
+      </View>
+      {chart && <RadiusChart offersWithinKm={chart.offersWithinKm} radiusKm={radiusKm} />}
+      <Slider
+        label={t('hours.canTravel')}
+        valueText={distance}
+        value={radiusKm}
+        min={minRadiusKm}
+        max={maxRadiusKm}
+        onChange={onChange}
+      />
+      <View className="flex-row items-center gap-2">
+        <IconButton
+          icon="minus"
+          label={t('hours.nearer')}
+          className="bg-page"
+          disabled={radiusKm <= minRadiusKm}
+          onPress={() => onChange(radiusKm - 1)}
+        />
+        <Text variant="small" tone="muted" className="flex-1 text-center">
+          {t('hours.straightLine')}
+        </Text>
+        <IconButton
+          icon="plus"
+          label={t('hours.farther')}
+          className="bg-page"
+          disabled={radiusKm >= maxRadiusKm}
+          onPress={() => onChange(radiusKm + 1)}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { meEndpoints, type Hours } from '@dwj/core/contract/me';
+import { useQueryClient } from '@tanstack/react-query';
+import { callEndpoint } from '~/services/backend/client';
+import { meQuery } from './useMe';
+import { hintsKey } from './useOfferHints';
+import { offersQuery } from './useOffers';
+import { useWrite } from './useWrite';
+
+export function useSaveHours(onSaved: () => void) {
+  const queryClient = useQueryClient();
+  return useWrite({
+    send: (body: Hours) => callEndpoint(meEndpoints.saveAvailability, { body }),
+    onSuccess(me) {
+      queryClient.setQueryData(meQuery.queryKey, me);
+      // Reset, so that she never returns to the list that her old hours gave.
+      void queryClient.resetQueries({ queryKey: offersQuery.queryKey });
+      void queryClient.resetQueries({ queryKey: hintsKey });
+      onSaved();
+    },
+    quiet: true,
+  });
+}
