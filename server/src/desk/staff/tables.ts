@@ -32,6 +32,8 @@ export const auditLog = pgTable(
     action: text().notNull(),
     helperId: uuid(),
     details: jsonb().$type<Logged>().notNull(),
+    /** Each copy of a form has its own id, so that a double click acts once. */
+    formId: uuid().unique(),
   },
   (table) => [index().on(table.helperId, table.id)]
 );
