@@ -4,7 +4,9 @@ CREATE TABLE "audit_log" (
 	"staff_id" uuid NOT NULL,
 	"action" text NOT NULL,
 	"helper_id" uuid,
-	"details" jsonb NOT NULL
+	"details" jsonb NOT NULL,
+	"form_id" uuid,
+	CONSTRAINT "audit_log_formId_unique" UNIQUE("form_id")
 );
 --> statement-breakpoint
 CREATE TABLE "staff" (
