@@ -1,19 +1,16 @@
 import { execFile, execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
+import { findPostgresProgram } from './steps/programs.js';
 
-const debianVersions = '/usr/lib/postgresql';
-
-/** Debian keeps the server programs off the PATH. */
 export function postgresProgram(name: string) {
-  const versions = existsSync(debianVersions) ? readdirSync(debianVersions).sort().reverse() : [];
-  return (
-    versions.map((version) => join(debianVersions, version, 'bin', name)).find(existsSync) ?? name
-  );
+  const program = findPostgresProgram(name);
+  if (!program) throw new Error('Install PostgreSQL 15 or later, with initdb on the PATH.');
+  return program;
 }
 
 export function freePort() {
