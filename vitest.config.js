@@ -1,19 +1,26 @@
 import { defineConfig } from 'vitest/config';
 
+const onDatabases = {
+  globalSetup: 'server/test/support/databases.ts',
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 20_000 } },
+};
+const faults = 'server/test/faults/**/*.test.ts';
+
 export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'], testTimeout: 60_000 } },
       {
         test: {
+          ...onDatabases,
           name: 'server',
           include: ['server/test/**/*.test.ts'],
-          globalSetup: 'server/test/support/databases.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
-          expect: { poll: { timeout: 20_000 } },
+          exclude: [faults],
         },
       },
+      { test: { ...onDatabases, name: 'faults', include: [faults], testTimeout: 900_000 } },
     ],
   },
 });

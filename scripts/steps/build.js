@@ -7,7 +7,8 @@ import { root, run, withProgress } from './run.js';
 
 const webBuild = 'mobile/dist';
 const sourceRecord = join(root, webBuild, '.sources');
-const notSource = /(^|\/)(\.|node_modules$|dist$|test$|generated$|android$|ios$|expo-env\.)|\.tsbuildinfo$/;
+const notSource =
+  /(^|\/)(\.|node_modules$|dist$|test$|generated$|android$|ios$|expo-env\.)|\.tsbuildinfo$/;
 
 function filesUnder(folder, leaveOut) {
   return readdirSync(join(root, folder), { withFileTypes: true }).flatMap((entry) => {

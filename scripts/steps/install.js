@@ -18,7 +18,8 @@ function isInstalled() {
   if (!existsSync(join(root, installRecord))) return false;
   const installed = readJson(installRecord).packages;
   return Object.entries(readJson('package-lock.json').packages).every(
-    ([path, { version, optional }]) => !path || optional || (path in installed && installed[path].version === version)
+    ([path, { version, optional }]) =>
+      !path || optional || (path in installed && installed[path].version === version)
   );
 }
 

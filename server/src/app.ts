@@ -1,11 +1,13 @@
 import { apiPrefix } from '@dwj/core/contract/endpoint';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { toDatabase, type Connection } from './db/connection';
 import { openEventBus } from './events';
 import { setUpApi } from './http/api';
 import type { FindCaller } from './http/callers';
 import { answerError } from './http/errors';
+import { healthRoute } from './http/health';
+import { describeApi } from './http/openapi';
 import type { Routes } from './http/serve';
 import { serveWebApp } from './http/web-app';
 import { routes, sweeps } from './modules';
@@ -20,10 +22,13 @@ const maxSocketFrameBytes = 16 * 1024;
 export interface AppParts extends Omit<Services, 'db' | 'events'> {
   connection: Connection;
   fastify?: FastifyServerOptions;
+  /** Adds hooks that must see every request, refused ones too. */
+  beforeRoutes?(app: FastifyInstance): Promise<void> | void;
 }
 
 /** Assembles the server without listening. Closing `app` closes the connection too. */
-export async function buildApp({ connection, fastify, ...parts }: AppParts, modeRoutes?: Routes) {
+export async function buildApp(appParts: AppParts, modeRoutes?: Routes) {
+  const { connection, fastify, beforeRoutes, ...parts } = appParts;
   const app = Fastify({ bodyLimit: maxBodyBytes, frameworkErrors: answerError, ...fastify });
   const logFault = (error: unknown) => app.log.error(error);
   const db = toDatabase(connection.pool);
@@ -33,10 +38,13 @@ export async function buildApp({ connection, fastify, ...parts }: AppParts, mode
   const findCaller: FindCaller = (token, audience) =>
     audience === 'household' ? findHousehold(db, token) : findSignedIn(services, token);
 
+  await beforeRoutes?.(app);
   await app.register(websocket, { options: { maxPayload: maxSocketFrameBytes } });
   app.register(
     async (api) => {
       await setUpApi(api, services.clock, findCaller);
+      await describeApi(api);
+      healthRoute(api, services);
       for (const addRoutes of routes) addRoutes(api, services);
       modeRoutes?.(api, services);
     },

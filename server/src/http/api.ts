@@ -28,6 +28,8 @@ export async function setUpApi(api: FastifyInstance, clock: Clock, findCaller: F
   api.addHook('onRequest', async ({ headers }, reply) => {
     // Phones are shared, so no answer may rest in an HTTP cache. The app keeps its own ETags.
     reply.header('cache-control', 'no-store').header(serverTimeHeader, clock.now().toISOString());
+    // The one security header that data needs. Each costs her airtime on every answer.
+    reply.header('x-content-type-options', 'nosniff');
     // Clients often name a content type for a body that they do not send.
     if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
       delete headers['content-type'];

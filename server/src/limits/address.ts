@@ -1,5 +1,5 @@
-import rateLimit from '@fastify/rate-limit';
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 
 /** What limits by address count. One IPv6 subscriber holds a whole /64, so that counts as one. */
-export const addressOf = (request: FastifyRequest) => rateLimit.normalizeIP(request.ip, 64);
+export const addressOf = (request: FastifyRequest) => normalizeIP(request.ip, 64);

@@ -7,17 +7,26 @@ const headerText = (wanted: string) => z.string(wanted).regex(/^[ -~]+$/, wanted
 const portWanted = 'a number from 0 to 65535';
 
 export const portSetting = z.object({
-  PORT: z.coerce.number(portWanted).int(portWanted).min(0, portWanted).max(65_535, portWanted).default(3000),
+  PORT: z.coerce
+    .number(portWanted)
+    .int(portWanted)
+    .min(0, portWanted)
+    .max(65_535, portWanted)
+    .default(3000),
 });
 
 const databaseWanted = 'an address such as postgres://user:password@host/database';
 const secretWanted = 'at least 32 random characters, such as `openssl rand -base64 32` prints';
-const proxy = z.union([z.enum(['loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxy = z.union([
+  z.enum(['loopback', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 
 export const databaseSettings = z.object({
-  DATABASE_URL: z
-    .string(databaseWanted)
-    .regex(/^postgres(ql)?:\/\//, databaseWanted),
+  DATABASE_URL: z.string(databaseWanted).regex(/^postgres(ql)?:\/\//, databaseWanted),
   APP_SECRET: z
     .string(secretWanted)
     .refine((typed) => typed.length >= 32 && new Set(typed).size >= 10, secretWanted),
