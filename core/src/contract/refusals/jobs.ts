@@ -16,7 +16,7 @@ export const deletionRefusals = {
 } as const;
 
 export const settlementRefusals = {
-  job_not_completed: [409, 'Only a completed job can be disputed.'],
+  job_not_completed: [409, 'This job is not completed.'],
   job_not_disputed: [409, 'This job is not in dispute.'],
   dispute_closed: [409, 'A job can be disputed once, within 48 hours of check-out.'],
   reduction_too_large: [409, 'That is more than can be taken off.'],

@@ -3,7 +3,7 @@ import type { Database } from '../../db/connection';
 import { found } from '../../refusal';
 import { lockHelper } from '../helpers/queries';
 import { offers } from '../offers/tables';
-import { jobs } from './tables';
+import { jobs, type JobRow } from './tables';
 
 /** Who is asking: the job's helper, the platform that posted it, or staff, who may see any. */
 export type Party = { helperId: string } | { platformId: string } | 'staff';
@@ -31,7 +31,7 @@ export function changeJob<Result>(
   db: Database,
   party: Party,
   jobId: string,
-  change: (tx: Database, job: typeof jobs.$inferSelect) => Promise<Result>
+  change: (tx: Database, job: JobRow) => Promise<Result>
 ) {
   return db.transaction(async (tx) => {
     await lockHelper(tx, (await readJobRow(tx, party, jobId)).helperId);

@@ -12,7 +12,7 @@ import { found } from '../../refusal';
 import { offers } from '../offers/tables';
 import { termColumns, toTerms } from '../offers/terms';
 import { countStrikes } from './strikes';
-import { isLiveState, jobs } from './tables';
+import { isLiveState, jobs, type JobRow } from './tables';
 
 const selectJobs = (db: Database, helperId: string, which?: SQL) =>
   db
@@ -22,7 +22,7 @@ const selectJobs = (db: Database, helperId: string, which?: SQL) =>
     .where(and(eq(jobs.helperId, helperId), which));
 
 /** How far a job has come, as both the helper and the household see it. */
-export const toProgress = (job: typeof jobs.$inferSelect) => ({
+export const toProgress = (job: JobRow) => ({
   id: job.id,
   offerId: job.offerId,
   state: job.state,
@@ -64,4 +64,10 @@ export function listJobs(db: Database, helperId: string, now: Date, before?: Cur
     const { rows, nextCursor } = toPage(past, pastJobsPerPage, (job) => job.startAt);
     return { jobs: [...live, ...rows], nextCursor, strikes: await countStrikes(tx, helperId, now) };
   }, oneSnapshot);
+}
+
+/** An offer that she cancelled reopens to others, and never to her. */
+export async function hasGivenBack(db: Database, helperId: string, offerId: string) {
+  const hers = and(eq(jobs.helperId, helperId), eq(jobs.offerId, offerId));
+  return (await db.$count(jobs, and(hers, eq(jobs.state, 'CancelledByHelper')))) > 0;
 }

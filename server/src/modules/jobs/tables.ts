@@ -54,3 +54,5 @@ export const checkedFloors = pgTable('checked_floors', {
   effectiveFrom: date().primaryKey(),
   minWageCentsPerHour: integer().notNull(),
 });
+
+export type JobRow = typeof jobs.$inferSelect;

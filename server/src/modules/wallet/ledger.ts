@@ -1,0 +1,58 @@
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { found } from '../../refusal';
+import { markStale } from '../helpers/mark-stale';
+import { ledgerEntries } from './tables';
+
+export type NewEntry = Omit<typeof ledgerEntries.$inferInsert, 'id' | 'payoutId'>;
+
+/** Not yet taken by a payout. Her balances are sums over these rows, so they cannot drift. */
+export const isUnpaid = isNull(ledgerEntries.payoutId);
+
+export const sumOfEntries = (which: SQL = sql`true`) =>
+  sql`coalesce(sum(${ledgerEntries.amountCents}) filter (where ${which}), 0)`.mapWith(Number);
+
+const ledgerLock = sql`hashtextextended('ledger', 0)`;
+
+/** A Friday run takes this one lock instead of every helper's. */
+export const lockWholeLedger = (tx: Database) =>
+  tx.execute(sql`select pg_advisory_xact_lock(${ledgerLock})`);
+
+/** Whatever holds, reduces or pays unpaid rows must not overlap a Friday run. */
+export const keepRunOut = (tx: Database) =>
+  tx.execute(sql`select pg_advisory_xact_lock_shared(${ledgerLock})`);
+
+/** Adds those entries whose key is new, and returns them. */
+export async function addEntries(tx: Database, entries: NewEntry[]) {
+  if (entries.length === 0) return [];
+  const added = await tx.insert(ledgerEntries).values(entries).onConflictDoNothing().returning();
+  await markStale(tx, [...new Set(added.map(({ helperId }) => helperId))], ['wallet']);
+  return added;
+}
+
+/** What one job has earned her, or with null, her adjustments that belong to no job. */
+export function readPayFor(db: Database, helperId: string, jobId: string | null) {
+  const { availableAt } = ledgerEntries;
+  return db
+    .select({
+      totalCents: sumOfEntries(),
+      unpaidCents: sumOfEntries(isUnpaid),
+      availableAt: sql`min(${availableAt}) filter (where ${isUnpaid})`.mapWith(availableAt),
+    })
+    .from(ledgerEntries)
+    .where(
+      and(
+        eq(ledgerEntries.helperId, helperId),
+        jobId ? eq(ledgerEntries.jobId, jobId) : isNull(ledgerEntries.jobId)
+      )
+    )
+    .then(found<{ totalCents: number; unpaidCents: number; availableAt: Date | null }>);
+}
+
+/** Null holds a job's pay for a dispute; an instant releases it. */
+export async function setJobPayAvailableAt(tx: Database, jobId: string, availableAt: Date | null) {
+  await tx
+    .update(ledgerEntries)
+    .set({ availableAt })
+    .where(and(eq(ledgerEntries.jobId, jobId), isUnpaid));
+}
