@@ -5,8 +5,11 @@ import { alertRoutes } from './alerts/routes';
 import { sendAlertSms } from './alerts/send-sms';
 import { householdChatRoutes } from './chat/household-routes';
 import { chatRoutes } from './chat/routes';
+import { purgeDeletedAccounts } from './deletion/purge';
+import { deletionRoutes } from './deletion/routes';
 import { helperRoutes } from './helpers/routes';
-import { jobRoutes } from './jobs/routes';
+import { householdJobRoutes, jobRoutes } from './jobs/routes';
+import { settlePay } from './jobs/settle-pay';
 import { liveRoutes } from './live/routes';
 import { matchingRoutes } from './matching/routes';
 import { expireOffers } from './offers/expire-offers';
@@ -18,6 +21,7 @@ import { forgetOldCodes } from './sign-in/codes';
 import { signInRoutes } from './sign-in/routes';
 import { forgetOldSessions } from './sign-in/sessions';
 import { supportRoutes } from './support/routes';
+import { walletRoutes } from './wallet/routes';
 
 export const routes: Routes[] = [
   signInRoutes,
@@ -27,6 +31,9 @@ export const routes: Routes[] = [
   matchingRoutes,
   liveRoutes,
   jobRoutes,
+  householdJobRoutes,
+  walletRoutes,
+  deletionRoutes,
   alertRoutes,
   chatRoutes,
   householdChatRoutes,
@@ -37,6 +44,8 @@ export const routes: Routes[] = [
 /** In the order they run. */
 export const sweeps: Sweep[] = [
   expireOffers,
+  settlePay,
+  purgeDeletedAccounts,
   dropUnusedPhotos,
   forgetOldCodes,
   forgetOldSessions,

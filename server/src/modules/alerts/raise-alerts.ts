@@ -1,8 +1,16 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { publish } from '../../events';
 import { markStale } from '../helpers/mark-stale';
 import { urgentKinds } from './sms-words';
 import { alerts } from './tables';
+
+declare module '../../events' {
+  interface ServerEvents {
+    /** Goes out on commit, which is how an SMS is never sent inside a transaction. */
+    'alert.urgent': object;
+  }
+}
 
 type NewAlert = Omit<typeof alerts.$inferInsert, 'id' | 'createdAt' | 'smsDueAt'>;
 
@@ -27,4 +35,5 @@ export async function raiseAlerts(tx: Database, now: Date, ...raised: NewAlert[]
     });
   const helperIds = raised.map(({ helperId }) => helperId);
   await markStale(tx, helperIds, ['alerts']);
+  if (raised.some(({ kind }) => urgentKinds.includes(kind))) await publish(tx, 'alert.urgent', {});
 }

@@ -11,15 +11,15 @@ const giveUpAfterMs = 3 * dayMs;
 const sentAtOnce = 50;
 
 /**
- * Sends the SMS of urgent alerts: one helper's right after her news commits, everyone's as a sweep.
+ * Sends the SMS of urgent alerts as soon as one commits, and as a sweep.
  * Moving the due time claims an alert, so no other process sends it and a failure is tried again.
  */
-export async function sendAlertSms({ db, clock, sms }: Services, helperId?: string) {
+export async function sendAlertSms({ db, clock, sms }: Services) {
   const now = clock.now();
   const due = db
     .select({ id: alerts.id })
     .from(alerts)
-    .where(and(lte(alerts.smsDueAt, now), helperId ? eq(alerts.helperId, helperId) : undefined))
+    .where(lte(alerts.smsDueAt, now))
     .orderBy(alerts.smsDueAt)
     .limit(sentAtOnce)
     .for('no key update', { skipLocked: true });

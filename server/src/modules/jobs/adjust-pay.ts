@@ -62,6 +62,11 @@ export function adjustPay(db: Database, adjustment: Adjustment, now: Date) {
     await lockHelper(tx, helperId);
     const entry = await addAdjustment(tx, adjustment, now);
     if (!entry) return;
-    await raiseAlerts(tx, now, { helperId, kind: 'pay_adjusted', subjectId: entry.id, amountCents });
+    await raiseAlerts(tx, now, {
+      helperId,
+      kind: 'pay_adjusted',
+      subjectId: entry.id,
+      amountCents,
+    });
   });
 }

@@ -2,9 +2,7 @@ import { canCancel } from '@dwj/core/rules/cancellation';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { Refusal } from '../../refusal';
-import type { Services } from '../../services';
 import { raiseAlerts } from '../alerts/raise-alerts';
-import { sendAlertSms } from '../alerts/send-sms';
 import { markStale } from '../helpers/mark-stale';
 import { hideOffer } from '../offers/hide-offer';
 import { setOfferState } from '../offers/offer-state';
@@ -35,30 +33,24 @@ export function cancelOwnJob(db: Database, helperId: string, jobId: string, now:
 }
 
 /** Staff cancel for her, at any notice and with no strike. */
-export async function cancelForHelper(services: Services, jobId: string) {
-  const now = services.clock.now();
-  const helperId = await changeJob(services.db, 'staff', jobId, async (tx, job) => {
-    if (job.state === 'CancelledByHelper') return job.helperId;
+export function cancelForHelper(db: Database, jobId: string, now: Date) {
+  return changeJob(db, 'staff', jobId, async (tx, job) => {
+    if (job.state === 'CancelledByHelper') return;
     checkMove('giveBack', job.state);
     await giveBack(tx, job, null);
     if (now < job.endAt) await tellHer(tx, job, now);
-    return job.helperId;
   });
-  await sendAlertSms(services, helperId);
 }
 
 /** From the start she may be working with no way to check in, so only staff can cancel then. */
-export async function cancelForHousehold(services: Services, party: Party, jobId: string) {
-  const now = services.clock.now();
-  const helperId = await changeJob(services.db, party, jobId, async (tx, job) => {
-    if (job.state === 'CancelledByHousehold') return job.helperId;
+export function cancelForHousehold(db: Database, party: Party, jobId: string, now: Date) {
+  return changeJob(db, party, jobId, async (tx, job) => {
+    if (job.state === 'CancelledByHousehold') return;
     checkMove('callOff', job.state);
     if (party !== 'staff' && now >= job.startAt) throw new Refusal('job_started');
     await moveJobs(tx, 'callOff', eq(jobs.id, jobId));
     await setOfferState(tx, job.offerId, 'Withdrawn');
     await markStale(tx, [job.helperId], ['offers']);
     if (now < job.endAt) await tellHer(tx, job, now);
-    return job.helperId;
   });
-  await sendAlertSms(services, helperId);
 }

@@ -15,7 +15,10 @@ export const isForgotten = (job: JobRow, now: Date) => job.endAt <= forgottenIfE
 /** Needs the helpers' locks. */
 export async function completeJobs(tx: Database, jobIds: string[], at: Date | 'end') {
   const checkOutAt = at === 'end' ? sql`${jobs.endAt}` : at;
-  await recordEarnings(tx, await moveJobs(tx, 'checkOut', inArray(jobs.id, jobIds), { checkOutAt }));
+  await recordEarnings(
+    tx,
+    await moveJobs(tx, 'checkOut', inArray(jobs.id, jobIds), { checkOutAt })
+  );
 }
 
 export function checkOut(db: Database, helperId: string, jobId: string, now: Date) {

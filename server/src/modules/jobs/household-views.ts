@@ -17,15 +17,13 @@ async function findHouseholdJobs(db: Database, platformId: string, which?: SQL) 
     .innerJoin(offers, eq(offers.id, jobs.offerId))
     .innerJoin(helpers, eq(helpers.id, jobs.helperId))
     .where(and(belongsTo({ platformId }), which));
-  return rows.map(
-    ({ job, ...rest }): HouseholdJob => ({
-      ...toProgress(job),
-      ...rest,
-      distanceKm: job.distanceKm,
-      startAt: job.startAt.toISOString(),
-      endAt: job.endAt.toISOString(),
-    })
-  );
+  return rows.map(({ job, ...rest }): HouseholdJob => ({
+    ...toProgress(job),
+    ...rest,
+    distanceKm: job.distanceKm,
+    startAt: job.startAt.toISOString(),
+    endAt: job.endAt.toISOString(),
+  }));
 }
 
 export const readHouseholdJob = (db: Database, platformId: string, jobId: string) =>

@@ -27,8 +27,7 @@ export const jobRoutes: Routes = (api, { db, clock }) => {
   });
 };
 
-export const householdJobRoutes: Routes = (api, services) => {
-  const { db, clock } = services;
+export const householdJobRoutes: Routes = (api, { db, clock }) => {
   serve(api, householdJobEndpoints.readOffer, ({ caller, params }) =>
     readHouseholdOffer(db, caller.id, params.id, clock.now())
   );
@@ -40,7 +39,7 @@ export const householdJobRoutes: Routes = (api, services) => {
     return readHouseholdJob(db, caller.id, params.id);
   });
   serve(api, householdJobEndpoints.cancel, async ({ caller, params }) => {
-    await cancelForHousehold(services, { platformId: caller.id }, params.id);
+    await cancelForHousehold(db, { platformId: caller.id }, params.id, clock.now());
     return readHouseholdJob(db, caller.id, params.id);
   });
   serve(api, householdJobEndpoints.dispute, async ({ caller, params, body }) => {

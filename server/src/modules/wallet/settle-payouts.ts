@@ -1,9 +1,7 @@
 import { and, eq, exists, gt, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { found, Refusal } from '../../refusal';
-import type { Services } from '../../services';
 import { raiseAlerts } from '../alerts/raise-alerts';
-import { sendAlertSms } from '../alerts/send-sms';
 import { markStale } from '../helpers/mark-stale';
 import { ledgerEntries, payoutBatches, payouts } from './tables';
 
@@ -33,10 +31,9 @@ async function settle(tx: Database, which: SQL, outcome: Outcome, now: Date) {
 }
 
 /** A repeat does nothing. Failure gives the money back, as Available from now. */
-export async function settlePayout(services: Services, payoutId: string, outcome: Outcome) {
-  const now = services.clock.now();
+export function settlePayout(db: Database, payoutId: string, outcome: Outcome, now: Date) {
   const thisPayout = eq(payouts.id, payoutId);
-  const { helperId } = await services.db.transaction(async (tx) => {
+  return db.transaction(async (tx) => {
     const wasPending = (await settle(tx, thisPayout, outcome, now)) > 0;
     const payout = await tx.select().from(payouts).where(thisPayout).then(found);
     if (payout.status === 'Pending') throw new Refusal('payout_not_exported');
@@ -51,7 +48,6 @@ export async function settlePayout(services: Services, payoutId: string, outcome
     }
     return payout;
   });
-  await sendAlertSms(services, helperId);
 }
 
 /** For when the bank's failures have been marked, and all the rest went through. */
