@@ -1,89 +1,18 @@
-import { resendAfterSeconds, signInEndpoints } from '@dwj/core/contract/sign-in';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useNotice } from '~/contexts/NoticeProvider';
+import { signInEndpoints } from '@dwj/core/contract/sign-in';
 import { callEndpoint } from '~/services/backend/client';
-import { serverNow } from '~/services/backend/server-time';
 import { beginSession } from '~/services/backend/session';
-import { failedWith, type RequestFailure } from '~/utils/request-failure';
-import { useFormat } from './useFormat';
+import { useCodeSteps } from './useCodeSteps';
 import { useAccountLanguage } from './useLanguageChoice';
-import { useNow } from './useNow';
-import { useWrite } from './useWrite';
-
-const inSeconds = (seconds: number) => serverNow() + seconds * 1000;
-const endOfWait = ({ details }: RequestFailure) =>
-  inSeconds(Number(details.retryAfterSeconds ?? resendAfterSeconds));
 
 /** From her number, to the code, to being signed in. */
 export function useSignInSteps() {
-  const { t } = useTranslation();
-  const { announce } = useNotice();
-  const format = useFormat();
-  const now = useNow();
   const settleLanguage = useAccountLanguage();
-  const [sent, setSent] = useState<{ phone: string; resendAt: number } | null>(null);
-  const [lockedUntil, setLockedUntil] = useState(0);
-
-  const noteLock = (error: Error) =>
-    failedWith(error, 'code_locked') && setLockedUntil(endOfWait(error));
-
-  const verify = useWrite({
-    async send(body: { phone: string; code: string }) {
+  return useCodeSteps({
+    send: (phone) => callEndpoint(signInEndpoints.sendCode, { body: { phone } }),
+    async confirm(body) {
       const credentials = await callEndpoint(signInEndpoints.verify, { body });
       await beginSession(credentials);
       if (credentials.role === 'helper') settleLanguage();
     },
-    onError: noteLock,
-    quiet: true,
   });
-
-  const sendCode = useWrite({
-    async send(phone: string) {
-      try {
-        const answer = await callEndpoint(signInEndpoints.sendCode, { body: { phone } });
-        if (sent) announce({ message: t('signIn.resent'), tone: 'success' });
-        setSent({ phone, resendAt: inSeconds(answer.resendAfterSeconds) });
-      } catch (error) {
-        // A code is already on its way, perhaps after an answer that was lost: let her type it.
-        if (!failedWith(error, 'code_too_soon')) throw error;
-        setSent({ phone, resendAt: endOfWait(error) });
-      }
-    },
-    onSuccess: () => verify.reset(),
-    onError: noteLock,
-    quiet: true,
-  });
-
-  function clearFailure() {
-    if (sendCode.error) sendCode.reset();
-    if (verify.error) verify.reset();
-  }
-
-  // The wait is counted down here, so the server's one-off words for it are not shown.
-  const failed = [sendCode, verify].find(({ error }) => error && !failedWith(error, 'code_locked'));
-  const lock =
-    lockedUntil > now
-      ? t('refusals.code_locked', { wait: format.countdown(lockedUntil, now) })
-      : undefined;
-
-  return {
-    sentTo: sent?.phone,
-    resendWait: sent && sent.resendAt > now ? format.countdown(sent.resendAt, now) : undefined,
-    lock,
-    failure: failed?.failure,
-    sending: sendCode.busy,
-    verifying: verify.busy,
-    sendCode: sendCode.run,
-    verify: verify.run,
-    /** She is typing again, so what was said about her last try no longer holds. */
-    clearFailure,
-    changeNumber() {
-      setSent(null);
-      setLockedUntil(0);
-      clearFailure();
-    },
-  };
 }
-
-export type SignInSteps = ReturnType<typeof useSignInSteps>;

@@ -1,15 +1,24 @@
 import { oneTimeCode } from '@dwj/core/contract/fields';
 import { formatPhone } from '@dwj/core/rules/phone';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '~/components/ui/ActionButton';
 import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import { TextField } from '~/components/ui/TextField';
-import type { SignInSteps } from '~/hooks/useSignInSteps';
+import type { CodeSteps } from '~/hooks/useCodeSteps';
 
-export function CodeStep({ steps, phone }: { steps: SignInSteps; phone: string }) {
+type CodeStepProps = {
+  steps: CodeSteps;
+  phone: string;
+  /** For a code that confirms something other than a sign-in. */
+  words?: Partial<Record<'title' | 'hint' | 'submit' | 'change', string>>;
+  /** Shown above the code: what it will confirm. */
+  children?: ReactNode;
+};
+
+export function CodeStep({ steps, phone, words, children }: CodeStepProps) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [invalid, setInvalid] = useState(false);
@@ -23,20 +32,21 @@ export function CodeStep({ steps, phone }: { steps: SignInSteps; phone: string }
 
   return (
     <Screen
-      title={t('signIn.codeTitle')}
+      title={words?.title ?? t('signIn.codeTitle')}
       onBack={steps.changeNumber}
       footer={
         <ActionButton
-          label={t('signIn.verify')}
+          label={words?.submit ?? t('signIn.verify')}
           busy={steps.verifying}
           disabled={Boolean(lock)}
           onPress={submit}
         />
       }>
+      {children}
       <Text>{t('signIn.codeSentTo', { phone: formatPhone(phone).replace(/ /g, '\u00a0') })}</Text>
       <TextField
         label={t('signIn.code')}
-        hint={t('signIn.codeHint')}
+        hint={words?.hint ?? t('signIn.codeHint')}
         error={lock ?? (invalid ? t('signIn.codeInvalid') : steps.failure)}
         inputMode="numeric"
         autoComplete="one-time-code"
@@ -63,7 +73,7 @@ export function CodeStep({ steps, phone }: { steps: SignInSteps; phone: string }
         <ActionButton
           variant="link"
           icon="pencil-outline"
-          label={t('signIn.changeNumber')}
+          label={words?.change ?? t('signIn.changeNumber')}
           onPress={steps.changeNumber}
         />
       </View>

@@ -8,11 +8,11 @@ import { Screen } from '~/components/ui/Screen';
 import { Text } from '~/components/ui/Text';
 import { TextField } from '~/components/ui/TextField';
 import { useLanguageChoice } from '~/hooks/useLanguageChoice';
-import type { SignInSteps } from '~/hooks/useSignInSteps';
+import type { CodeSteps } from '~/hooks/useCodeSteps';
 import { languageNames } from '~/locales';
 import { LanguageSheet } from './LanguageSheet';
 
-type PhoneStepProps = { steps: SignInSteps; typed: string; onType: (typed: string) => void };
+type PhoneStepProps = { steps: CodeSteps; typed: string; onType: (typed: string) => void };
 
 export function PhoneStep({ steps, typed, onType }: PhoneStepProps) {
   const { t } = useTranslation();
