@@ -1,3 +1,4 @@
+import { maxPhotoBytes, maxPhotoPixels } from '@dwj/core/contract/photos';
 import {
   CameraType,
   getPendingResultAsync,
@@ -13,9 +14,6 @@ import { compressPhoto } from './compress-photo';
 import { assertWhole, discardPhoto } from './photo-files';
 import { userStorage } from './user-storage';
 
-const maxFileBytes = 5 * 1024 * 1024;
-const maxFilePixels = 25_000_000;
-
 /** Neither is set when she closed the camera without a photo. */
 export type Picked = { photo?: Photo; problem?: PhotoProblem };
 
@@ -27,7 +25,7 @@ const requestKey = 'awaited-photo';
 const options: ImagePickerOptions = { mediaTypes: 'images', quality: 0.8 };
 
 const isTooBig = ({ fileSize = 0, width, height }: ImagePickerAsset) =>
-  fileSize > maxFileBytes || width * height > maxFilePixels;
+  fileSize > maxPhotoBytes || width * height > maxPhotoPixels;
 
 async function prepare(original: ImagePickerAsset, source: PhotoSource): Promise<Picked> {
   // She cannot make her own camera's photos smaller, so only files are held to the limits.

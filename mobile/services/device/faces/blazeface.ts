@@ -1,0 +1,60 @@
+// Not imported by the app: scripts/bundle-face-counter.ts packs this file, with its weights.
+import { setWasmPaths } from '@tensorflow/tfjs-backend-wasm';
+import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
+import {
+  browser,
+  div,
+  env,
+  expandDims,
+  image,
+  pad,
+  setBackend,
+  sub,
+  tidy,
+} from '@tensorflow/tfjs-core';
+import type { Tensor } from '@tensorflow/tfjs-core';
+import graph from 'face-model/blazeface.json';
+import weights from 'face-model/blazeface.bin';
+import engine from 'face-engine/tfjs-backend-wasm.wasm';
+import { countDistinct, findFaces, inputSide } from './face-boxes';
+
+async function loadModel() {
+  // The plain engine runs in every WebView, and is quick enough for one photo.
+  env().set('WASM_HAS_SIMD_SUPPORT', false);
+  env().set('WASM_HAS_MULTITHREAD_SUPPORT', false);
+  const address = URL.createObjectURL(new Blob([engine], { type: 'application/wasm' }));
+  setWasmPaths({
+    'tfjs-backend-wasm.wasm': address,
+    'tfjs-backend-wasm-simd.wasm': address,
+    'tfjs-backend-wasm-threaded-simd.wasm': address,
+  });
+  if (!(await setBackend('wasm'))) throw new Error('WebAssembly did not start.');
+  return loadGraphModelSync([graph, weights.buffer]);
+}
+
+let model: Awaited<ReturnType<typeof loadModel>> | undefined;
+
+/** The model takes a small square, so the photo is padded to one and not stretched. */
+function toInput(photo: HTMLImageElement) {
+  const side = Math.max(photo.width, photo.height);
+  const [left, top] = [(side - photo.width) >> 1, (side - photo.height) >> 1];
+  const square = pad(browser.fromPixels(photo), [
+    [top, top],
+    [left, left],
+    [0, 0],
+  ]);
+  return sub(div(image.resizeBilinear(square, [inputSide, inputSide]), 127.5), 1);
+}
+
+export async function countFaces(dataUrl: string) {
+  const loaded = (model ??= await loadModel());
+  const photo = new Image();
+  photo.src = dataUrl;
+  await photo.decode();
+  const outputs = tidy(() =>
+    (loaded.execute(expandDims(toInput(photo))) as Tensor[]).map((output) =>
+      output.dataSync().slice()
+    )
+  );
+  return countDistinct(findFaces(outputs));
+}
