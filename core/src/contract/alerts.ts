@@ -9,6 +9,10 @@ export const alertKinds = [
   'pay_adjusted',
   'payout_paid',
   'payout_failed',
+  'bank_changed',
+  'bank_refused',
+  'id_approved',
+  'id_rejected',
   'message',
   'support_reply',
   'report_status',
@@ -19,7 +23,7 @@ export type AlertKind = (typeof alertKinds)[number];
 export const alert = z.object({
   id,
   kind: z.enum(alertKinds),
-  /** The job, payout, adjustment, thread or report that it is about. */
+  /** The job, payout, adjustment, thread or report that it is about, or else her own id. */
   subjectId: id,
   amountCents: z.int().nullable(),
   jobStartAt: instant.nullable(),

@@ -23,5 +23,5 @@ export const settlementRefusals = {
   nothing_to_pay: [409, 'There is nothing to pay.'],
   bank_not_verified: [409, 'She has no verified bank account.'],
   payout_settled: [409, 'This payout has already been marked the other way.'],
-  payout_not_exported: [409, 'This payout has not been in a downloaded file yet.'],
+  payout_not_exported: [409, 'Download the payout file first: the bank has not had this yet.'],
 } as const;

@@ -31,7 +31,7 @@ export async function raiseAlerts(tx: Database, now: Date, ...raised: NewAlert[]
     )
     .onConflictDoUpdate({
       target: [alerts.helperId, alerts.kind, alerts.subjectId],
-      set: { id: sql`excluded.id`, createdAt: now },
+      set: { id: sql`excluded.id`, createdAt: now, smsDueAt: sql`excluded.sms_due_at` },
     });
   const helperIds = raised.map(({ helperId }) => helperId);
   await markStale(tx, helperIds, ['alerts']);

@@ -18,6 +18,30 @@ const smsWords: Partial<Record<AlertKind, Record<Language, string>>> = {
     xh: 'Intlawulo yakho ye-{amount} ayiphumelelanga. Imali ibuyele esipajini sakho. Jonga iinkcukacha zebhanki kwi-app.',
     af: 'Jou uitbetaling van {amount} het misluk. Die geld is terug in jou beursie. Kyk na jou bankbesonderhede in die app.',
   },
+  bank_changed: {
+    en: 'The bank account for your pay was changed. If you did not ask for this, contact support now.',
+    zu: 'I-akhawunti yasebhange yenkokhelo yakho ishintshiwe. Uma ungakucelanga lokhu, xhumana nethimba losizo manje.',
+    xh: 'Iakhawunti yebhanki yentlawulo yakho itshintshiwe. Ukuba akukucelanga oku, qhagamshelana nenkxaso ngoku.',
+    af: 'Die bankrekening vir jou betaling is verander. As jy dit nie gevra het nie, kontak nou ondersteuning.',
+  },
+  bank_refused: {
+    en: 'We could not verify your bank details. Enter them again in the app. Your money is safe.',
+    zu: 'Asikwazanga ukuqinisekisa imininingwane yakho yasebhange. Yifake futhi ku-app. Imali yakho iphephile.',
+    xh: 'Asikwazanga ukuqinisekisa iinkcukacha zakho zebhanki. Zifake kwakhona kwi-app. Imali yakho ikhuselekile.',
+    af: 'Ons kon nie jou bankbesonderhede bevestig nie. Vul dit weer in die app in. Jou geld is veilig.',
+  },
+  id_approved: {
+    en: 'Your ID is approved. You can now get job offers.',
+    zu: 'Umazisi wakho wamukelwe. Manje usungathola amathuba omsebenzi.',
+    xh: 'Isazisi sakho samkelwe. Ngoku ungafumana amathuba omsebenzi.',
+    af: 'Jou ID is goedgekeur. Jy kan nou werksaanbiedinge kry.',
+  },
+  id_rejected: {
+    en: 'We could not approve your ID. Open the app to see why.',
+    zu: 'Asikwazanga ukwamukela umazisi wakho. Vula i-app ukuze ubone isizathu.',
+    xh: 'Asikwazanga ukwamkela isazisi sakho. Vula i-app ukuze ubone isizathu.',
+    af: 'Ons kon nie jou ID goedkeur nie. Maak die app oop om te sien hoekom.',
+  },
 };
 
 /** These cannot wait until she next opens the app. */

@@ -1,8 +1,9 @@
 import { and, eq, exists, gt, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { found, Refusal } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import { markStale } from '../helpers/mark-stale';
+import { readBatch, readPayout } from './staff-views';
 import { ledgerEntries, payoutBatches, payouts } from './tables';
 
 type Outcome = { status: 'Paid' } | { status: 'Failed'; failureReason: string };
@@ -32,10 +33,9 @@ async function settle(tx: Database, which: SQL, outcome: Outcome, now: Date) {
 
 /** A repeat does nothing. Failure gives the money back, as Available from now. */
 export function settlePayout(db: Database, payoutId: string, outcome: Outcome, now: Date) {
-  const thisPayout = eq(payouts.id, payoutId);
   return db.transaction(async (tx) => {
-    const wasPending = (await settle(tx, thisPayout, outcome, now)) > 0;
-    const payout = await tx.select().from(payouts).where(thisPayout).then(found);
+    const wasPending = (await settle(tx, eq(payouts.id, payoutId), outcome, now)) > 0;
+    const payout = await readPayout(tx, payoutId);
     if (payout.status === 'Pending') throw new Refusal('payout_not_exported');
     if (payout.status !== outcome.status) throw new Refusal('payout_settled');
     if (wasPending && outcome.status === 'Failed') {
@@ -51,5 +51,10 @@ export function settlePayout(db: Database, payoutId: string, outcome: Outcome, n
 }
 
 /** For when the bank's failures have been marked, and all the rest went through. */
-export const markRestOfBatchPaid = (db: Database, batchNumber: number, now: Date) =>
-  db.transaction((tx) => settle(tx, eq(payouts.batchNumber, batchNumber), { status: 'Paid' }, now));
+export function markRestOfBatchPaid(db: Database, batchNumber: number, now: Date) {
+  return db.transaction(async (tx) => {
+    const { downloads } = await readBatch(tx, batchNumber);
+    if (downloads === 0) throw new Refusal('payout_not_exported');
+    return settle(tx, eq(payouts.batchNumber, batchNumber), { status: 'Paid' }, now);
+  });
+}

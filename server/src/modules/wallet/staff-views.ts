@@ -1,0 +1,57 @@
+import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { found } from '../../refusal';
+import { isAwaitingBatch } from './batches';
+import { payoutBatches, payouts } from './tables';
+
+const totalCents = sql`coalesce(sum(${payouts.amountCents}), 0)`.mapWith(Number);
+
+export const readAwaitingBatch = (db: Database) =>
+  db
+    .select({
+      count: count(),
+      totalCents,
+      since: sql`min(${payouts.createdAt})`.mapWith(payouts.createdAt),
+    })
+    .from(payouts)
+    .where(isAwaitingBatch)
+    .then(found);
+
+/** Batches with Pending payouts come first, so that none drops out of sight. */
+export function listBatches(db: Database, limit: number) {
+  const inBatch = eq(payouts.batchNumber, payoutBatches.number);
+  const pending = db.$count(payouts, and(inBatch, eq(payouts.status, 'Pending')));
+  return db
+    .select({ batch: payoutBatches, pending })
+    .from(payoutBatches)
+    .orderBy(desc(gt(pending, 0)), desc(payoutBatches.number))
+    .limit(limit);
+}
+
+export async function readBatch(db: Database, number: number) {
+  const batch = await db
+    .select()
+    .from(payoutBatches)
+    .where(eq(payoutBatches.number, number))
+    .then(found);
+  const totals = await db
+    .select({ status: payouts.status, count: count(), totalCents })
+    .from(payouts)
+    .where(eq(payouts.batchNumber, number))
+    .groupBy(payouts.status);
+  return { ...batch, totals };
+}
+
+/** `search` is part of a reference or of an account holder's name. */
+export function findInBatch(db: Database, number: number, search: string, limit: number) {
+  const searched = sql`'dwj' || replace(${payouts.id}::text, '-', '') || lower(${payouts.holder})`;
+  return db
+    .select()
+    .from(payouts)
+    .where(and(eq(payouts.batchNumber, number), sql`strpos(${searched}, lower(${search})) > 0`))
+    .orderBy(desc(payouts.status), payouts.id)
+    .limit(limit);
+}
+
+export const readPayout = (db: Database, payoutId: string) =>
+  db.select().from(payouts).where(eq(payouts.id, payoutId)).then(found);
