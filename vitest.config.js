@@ -20,7 +20,15 @@ export default defineConfig({
           exclude: [faults],
         },
       },
-      { test: { ...onDatabases, name: 'faults', include: [faults], testTimeout: 900_000 } },
+      {
+        test: {
+          ...onDatabases,
+          name: 'faults',
+          include: [faults],
+          globalSetup: [onDatabases.globalSetup, 'server/test/faults/support/build.ts'],
+          testTimeout: 900_000,
+        },
+      },
     ],
   },
 });

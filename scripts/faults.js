@@ -1,4 +1,3 @@
-import { buildServer } from './steps/build.js';
 import { install } from './steps/install.js';
 import { ensurePrograms, postgres } from './steps/programs.js';
 import { exitWith, run, withProgress } from './steps/run.js';
@@ -6,7 +5,7 @@ import { exitWith, run, withProgress } from './steps/run.js';
 // The fault tests of `npm test`, at full length.
 process.env.FAULTS = 'long';
 
-await Promise.all([install().then(buildServer), ensurePrograms([postgres])])
+await Promise.all([install(), ensurePrograms([postgres])])
   .then(() =>
     withProgress('Long fault runs', () => run('vitest run --project faults --reporter verbose'))
   )

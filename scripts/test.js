@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { buildServer, buildWebApp } from './steps/build.js';
+import { buildWebApp } from './steps/build.js';
 import { install } from './steps/install.js';
 import { chromium, ensurePrograms, postgres } from './steps/programs.js';
 import { exitWith, run, StepFailure, withProgress } from './steps/run.js';
@@ -54,7 +54,7 @@ async function setUp() {
     throw new StepFailure(`"${unknown}" is not one of: ${Object.keys(steps).join(', ')}.`);
   }
   const programs = new Set(chosen.flatMap((name) => steps[name].needs ?? []));
-  await Promise.all([install().then(buildServer), ensurePrograms([...programs])]);
+  await Promise.all([install(), ensurePrograms([...programs])]);
 }
 
 await setUp().catch(exitWith);

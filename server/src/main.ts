@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { description, name, version } from '../../package.json';
-import { issueHouseholdKey } from './cli/access';
+import { addStaff, issueHouseholdKey, removeStaff } from './cli/access';
 import { runDemo } from './cli/demo';
 import { runLive, runStandIn } from './cli/servers';
 import { reasonOf } from './operator-error';
@@ -23,6 +23,13 @@ program
   .command('serve')
   .description('run live on PostgreSQL and Kannel; it names the settings it needs')
   .action(runLive);
+
+const staff = program.command('staff').description('manage who can sign in to the live desk');
+staff
+  .command('add <name>')
+  .description('print the password of a new account, or a new one for a known name')
+  .action(addStaff);
+staff.command('remove <name>').description("end an account's access").action(removeStaff);
 
 program
   .command('household-key')

@@ -1,5 +1,6 @@
 import { text } from '@dwj/core/contract/fields';
 import { toDatabase, type Database } from '../db/connection';
+import { disableStaff, saveStaff } from '../desk/staff/accounts';
 import { openLiveDatabase } from '../modes/live/open-database';
 import { databaseSettings, readSettings } from '../modes/settings';
 import { saveHouseholdKey } from '../modules/households/keys';
@@ -20,4 +21,16 @@ export async function issueHouseholdKey(typedName: string) {
   await inLiveDatabase((db) => saveHouseholdKey(db, name, key));
   console.error(`The key for "${name}" is shown only now. Any earlier one has stopped working.`);
   console.log(key);
+}
+
+export async function addStaff(name: string) {
+  const password = randomToken();
+  await inLiveDatabase((db) => saveStaff(db, { name, password }));
+  console.error(`The desk password for "${name}" is shown only now.`);
+  console.log(password);
+}
+
+export async function removeStaff(name: string) {
+  await inLiveDatabase((db) => disableStaff(db, name));
+  console.error(`"${name}" is signed out and can no longer use the desk.`);
 }

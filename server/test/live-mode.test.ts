@@ -1,0 +1,171 @@
+import { sql } from 'drizzle-orm';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { systemClock } from '../src/clock';
+import { requestsPerBatch, requestsPerMinute } from '../src/limits/requests';
+import { buildLive } from '../src/modes/live/live';
+import { liveSettings, readSettings } from '../src/modes/settings';
+import { startKannel } from './support/kannel';
+import {
+  apiClient,
+  newPhone,
+  newPostgresDatabase,
+  ok,
+  outcome,
+  startServer,
+} from './support/server';
+
+let kannel;
+let settings;
+beforeAll(async () => {
+  kannel = await startKannel();
+  settings = kannel.liveSettings(await newPostgresDatabase());
+});
+
+async function startLive(changes = {}) {
+  const log = [];
+  const { app, services } = await buildLive(
+    readSettings(liveSettings, { ...settings, ...changes }),
+    { write: (line) => log.push(line) }
+  );
+  onTestFinished(() => app.close());
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+  const open = apiClient(origin);
+  async function signIn(phone = newPhone()) {
+    await ok(open.post('/auth/code', { phone }));
+    const code = kannel.lastCode();
+    const tokens = await ok(open.post('/auth/verify', { phone, code }));
+    return { phone, code, ...tokens, ...apiClient(origin, tokens.accessToken) };
+  }
+  return { ...services, origin, open, log, signIn };
+}
+
+describe('starting', () => {
+  test('names every setting that is missing or wrong, and repeats no value', () => {
+    const read = () =>
+      readSettings(liveSettings, {
+        ...settings,
+        APP_SECRET: 'hunter2',
+        KANNEL_URL: ' ',
+        PORT: '1e9',
+      });
+    expect(read).toThrow(/APP_SECRET is not valid.*KANNEL_URL is missing.*PORT is not valid/s);
+    expect(read).not.toThrow(/hunter2|DATABASE_URL/);
+  });
+
+  test('four servers that start together on an empty database all come up', async () => {
+    const DATABASE_URL = await newPostgresDatabase();
+    const servers = await Promise.all([1, 2, 3, 4].map(() => startLive({ DATABASE_URL })));
+    for (const { open } of servers)
+      expect(await ok(open.get('/health'))).toEqual({ healthy: true });
+    const { rows } = await servers[0].db.execute(
+      sql`select count(*) = count(distinct hash) as once from drizzle.__drizzle_migrations`
+    );
+    expect(rows).toEqual([{ once: true }]);
+  });
+
+  test('refuses another secret, and a database of another mode', async () => {
+    await startLive();
+    const APP_SECRET = `${settings.APP_SECRET}, changed`;
+    await expect(startLive({ APP_SECRET })).rejects.toThrow('APP_SECRET is not the one');
+
+    const DATABASE_URL = await newPostgresDatabase();
+    await (await startServer(DATABASE_URL)).stop();
+    await expect(startLive({ DATABASE_URL })).rejects.toThrow('belongs to stand-in mode');
+  });
+
+  test('has no control routes, sample people or known key', async () => {
+    const { open, origin, db } = await startLive({ DATABASE_URL: await newPostgresDatabase() });
+    const { paths } = await ok(open.get('/openapi.json'));
+    expect(Object.keys(paths)).toContain('/api/household/offers');
+    expect(Object.keys(paths).join()).not.toContain('stand-in');
+    expect(await outcome(open.get('/stand-in/sms?phone=0821234567'))).toBe('404 not_found');
+    const household = apiClient(origin, 'stand-in');
+    expect(await outcome(household.post('/household/offers', {}))).toBe('401 signed_out');
+    const { rows } = await db.execute(sql`select id from helpers union select id from staff`);
+    expect(rows).toEqual([]);
+  });
+});
+
+describe('SMS through Kannel', () => {
+  test('a failed send is told to her and logged, and she can try again at once', async () => {
+    const { open, log } = await startLive();
+    const phone = newPhone();
+    kannel.down = true;
+    expect(await outcome(open.post('/auth/code', { phone }))).toBe('503 sms_failed');
+    expect(log.join()).toMatch(/"during":"SMS".*"HTTP 503"/);
+
+    kannel.down = false;
+    await ok(open.post('/auth/code', { phone }));
+    expect(kannel.sent.at(-1)).toMatchObject({ from: 'DWJ', to: phone, coding: '0' });
+  });
+
+  test('rand amounts stay in the cheap alphabet, and other letters go as UCS-2', async () => {
+    const { sms } = await startLive();
+    await sms.send(newPhone(), 'R\u00a0140,92');
+    await sms.send(newPhone(), 'Ons sê dankie');
+    expect(kannel.sent.slice(-2)).toMatchObject([
+      { text: 'R 140,92', coding: '0' },
+      { text: 'Ons sê dankie', coding: '2' },
+    ]);
+  });
+});
+
+test('the log tells what failed, without codes, tokens or personal data', async () => {
+  const live = await startLive({ DATABASE_URL: await newPostgresDatabase() });
+  const helper = await live.signIn();
+  await live.db.execute(sql`alter table helpers add constraint nameless check (surname = '')`);
+  const profile = { firstName: 'Nomsa', surname: 'Dlamini', language: 'zu', skills: ['cooking'] };
+  const home = { homeLat: -26.123456, homeLng: 28.054321 };
+  expect(await outcome(helper.put('/me/profile', { ...profile, ...home }))).toBe(
+    '500 server_fault'
+  );
+  await helper.get(`/offers?cursor=${helper.phone}`);
+  await fetch(`${live.origin}/${helper.phone}?q=Dlamini`);
+  await fetch(`${live.origin}/desk/Dlamini%`);
+
+  const log = live.log.join();
+  expect(log).toContain('"constraint":"nameless"');
+  expect(log).toContain('"route":"/api/me/profile","status":500');
+  const { phone, code, accessToken, refreshToken } = helper;
+  for (const secret of [phone.slice(3), accessToken, refreshToken, 'Nomsa', 'Dlamini', '26.1234']) {
+    expect(log).not.toContain(secret);
+  }
+  expect(log.replace(/"(time|pid)":\d+/g, '')).not.toContain(code);
+});
+
+describe('rate limits', () => {
+  test('one account is limited across two servers, and no other is', async () => {
+    const [first, second] = await Promise.all([startLive(), startLive()]);
+    const [helper, neighbour] = [await first.signIn(), await first.signIn()];
+    const clock = vi.spyOn(systemClock, 'now').mockReturnValue(new Date());
+    onTestFinished(() => clock.mockRestore());
+
+    const apps = [helper, apiClient(second.origin, helper.accessToken)];
+    let served = 0;
+    const ask = () => apps[served % 2].get('/me');
+    while (served < 2 * requestsPerMinute.helper && (await ask()).status === 200) served++;
+    expect(served).toBeGreaterThanOrEqual(requestsPerMinute.helper);
+    expect(served).toBeLessThan(requestsPerMinute.helper + 4 * requestsPerBatch);
+    expect((await ask()).headers.get('retry-after')).toBe('60');
+    await ok(neighbour.get('/me'));
+
+    clock.mockReturnValue(new Date(Date.now() + 60_000));
+    await ok(ask());
+  });
+
+  test('a forwarded address counts only when a trusted proxy names it', async () => {
+    const DATABASE_URL = await newPostgresDatabase();
+    async function countedAddress(TRUSTED_PROXIES) {
+      const { open, db } = await startLive({ DATABASE_URL, TRUSTED_PROXIES });
+      // The caller wrote the first address, and the proxy added the second.
+      const forwarded = { 'x-forwarded-for': '192.0.2.1, 198.51.100.7' };
+      await ok(open.post('/auth/code', { phone: newPhone() }, forwarded));
+      const { rows } = await db.execute(
+        sql`delete from allowances where key like 'codes-from-address:%' returning key`
+      );
+      return rows.map(({ key }) => key.split(':')[1]);
+    }
+    expect(await countedAddress(undefined)).toEqual(['198.51.100.7']);
+    expect(await countedAddress('10.0.0.5, 10.1.0.0/16')).toEqual(['127.0.0.1']);
+  });
+});
