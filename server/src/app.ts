@@ -2,6 +2,8 @@ import { apiPrefix } from '@dwj/core/contract/endpoint';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { toDatabase, type Connection } from './db/connection';
+import { deskPrefix } from './desk/declare';
+import { serveDesk } from './desk/serve-desk';
 import { openEventBus } from './events';
 import { setUpApi } from './http/api';
 import type { FindCaller } from './http/callers';
@@ -50,6 +52,7 @@ export async function buildApp(appParts: AppParts, modeRoutes?: Routes) {
     },
     { prefix: apiPrefix }
   );
+  app.register(serveDesk(services), { prefix: deskPrefix });
   app.register(serveWebApp);
 
   app.addHook('onListen', async () => sweeper.start());

@@ -20,8 +20,12 @@ export const joiningRefusals = {
 
 export const staffRefusals = {
   wrong_password: [401, 'That name or password is wrong.'],
-  form_expired: [403, 'This form is too old. Check it and send it again.'],
+  form_expired: [403, 'That form is too old, so nothing was saved. Open its page again.'],
   id_already_reviewed: [409, 'Someone has already reviewed this ID.'],
+  name_changed: [
+    409,
+    'She changed her name after this page opened. Check it against the ID again.',
+  ],
   id_tries_remain: [409, 'She still has a try left.'],
   bank_changed: [409, 'She changed her bank details after this page opened. Check the new ones.'],
 } as const;

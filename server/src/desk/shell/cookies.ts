@@ -1,8 +1,12 @@
+import type { FastifyRequest } from 'fastify';
 import { deskPrefix } from '../declare';
 
 export const sessionCookie = 'desk_session';
 /** Carries an action's notice across its redirect. */
 export const noticeCookie = 'desk_notice';
+
+/** A form's CSRF token is good only for the session that it was shown to. */
+export const formOwner = ({ cookies }: FastifyRequest) => cookies[sessionCookie] || 'signed-out';
 
 export const cookieSettings = {
   path: deskPrefix,

@@ -10,7 +10,7 @@ import type { Services } from '../../services';
 import { deskPrefix } from '../declare';
 import { findStaff, type StaffMember } from '../staff/sessions';
 import { Link } from '../ui/content';
-import { cookieSettings, sessionCookie } from './cookies';
+import { cookieSettings, formOwner, sessionCookie } from './cookies';
 import type { SendPage } from './send-page';
 
 declare module 'fastify' {
@@ -52,7 +52,7 @@ export async function guardDesk(desk: FastifyInstance, services: Services, sendP
   await desk.register(csrfProtection, {
     cookieOpts: cookieSettings,
     csrfOpts: { hmacKey: deriveKey(services.secret, 'desk-forms') },
-    getUserInfo: ({ cookies }) => cookies[sessionCookie] ?? '',
+    getUserInfo: formOwner,
   });
 
   desk.decorateRequest('staff');

@@ -4,7 +4,7 @@ import { renderToString } from 'preact-render-to-string';
 import type { Page } from '../declare';
 import { FormState } from '../ui/forms';
 import { Layout } from '../ui/layout';
-import { cookieSettings, noticeCookie, sessionCookie } from './cookies';
+import { cookieSettings, formOwner, noticeCookie } from './cookies';
 import type { Failure } from './failure';
 
 export interface Shown {
@@ -19,7 +19,7 @@ export const pageSender =
   (menu: Page[]): SendPage =>
   (reply, { title, content, failure }) => {
     const { cookies, staff, routeOptions } = reply.request;
-    const csrfToken = reply.generateCsrf({ userInfo: cookies[sessionCookie] ?? '' });
+    const csrfToken = reply.generateCsrf({ userInfo: formOwner(reply.request) });
     const notice = cookies[noticeCookie];
     if (notice) reply.clearCookie(noticeCookie, cookieSettings);
     if (failure) reply.status(failure.status);

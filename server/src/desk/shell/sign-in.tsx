@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { addressOf } from '../../limits/address';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { deskPrefix } from '../declare';
@@ -23,10 +24,10 @@ const signInPage = {
 export function serveSignIn(desk: FastifyInstance, services: Services, sendPage: SendPage) {
   desk.get('/sign-in', open, (_request, reply) => sendPage(reply, signInPage));
 
-  desk.post<{ Body?: Typed }>('/sign-in', open, async ({ body, ip }, reply) => {
-    const { name = '', password = '', ...typed } = body ?? {};
+  desk.post<{ Body?: Typed }>('/sign-in', open, async (request, reply) => {
+    const { name = '', password = '', ...typed } = request.body ?? {};
     try {
-      const token = await signInStaff(services, { name, password }, ip);
+      const token = await signInStaff(services, { name, password }, addressOf(request));
       return reply.setCookie(sessionCookie, token, cookieSettings).redirect(deskPrefix, 303);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -1,4 +1,5 @@
 import type { Services } from '../../services';
+import { endRegistration } from '../agents/end-registration';
 import { findActiveAgent } from '../agents/queries';
 import { findOrAddHelper } from '../helpers/queries';
 import { redeemCode } from './codes';
@@ -11,6 +12,7 @@ export function signIn(services: Services, phone: string, code: string) {
     const who = agent
       ? { role: 'agent' as const, id: agent.id }
       : { role: 'helper' as const, id: await findOrAddHelper(tx, phone, clock.now()) };
+    if (!agent) await endRegistration(tx, who.id);
     return { role: who.role, ...(await startSession({ db: tx, clock }, who)) };
   });
 }
