@@ -25,6 +25,7 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
   const jobs = useJobs();
   // An accept left the phone and no answer came, so the job may be hers.
   const [unanswered, setUnanswered] = useState(false);
+  const [accepted, setAccepted] = useState<Job>();
 
   async function acceptOrFindOut() {
     try {
@@ -41,10 +42,15 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
   const write = useWrite({
     send: acceptOrFindOut,
     onSuccess(job) {
-      queryClient.setQueryData(jobsQuery.queryKey, (list) => ({
-        ...list,
-        jobs: [...(list?.jobs ?? []).filter(({ id }) => id !== job.id), job],
-      }));
+      queryClient.setQueryData(
+        jobsQuery.queryKey,
+        (list) =>
+          list && {
+            ...list,
+            jobs: [job, ...list.jobs.filter(({ id }) => id !== job.id)],
+          }
+      );
+      setAccepted(job);
       dropFromOffers(queryClient, offerId);
       announce({ message: t('offer.accept.won'), tone: 'success' });
       // Offers at the same time no longer match her.
@@ -77,7 +83,7 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
     error: write.error,
     failure: write.failure,
     unanswered,
-    job: jobFrom(offerId, jobs.data) ?? jobFrom(offerId, lastWord.data),
+    job: accepted ?? jobFrom(offerId, jobs.data) ?? jobFrom(offerId, lastWord.data),
     lost: lapsed && !write.busy && (unanswered ? lastWord.isSuccess : !jobs.isFetching),
   };
 }

@@ -1,5 +1,5 @@
 import type { Offer } from '@dwj/core/contract/offers';
-import { payoutRunFor } from '@dwj/core/rules/payout-day';
+import { minimumPayoutCents, payoutRunFor, type PayoutHold } from '@dwj/core/rules/payout-day';
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '~/components/ui/MenuRow';
 import { Text } from '~/components/ui/Text';
@@ -7,8 +7,10 @@ import { useFormat } from '~/hooks/useFormat';
 import type { JobAround } from '~/utils/day-fit';
 import { TightDayWarnings } from './TightDayWarnings';
 
-/** `day` is undefined until her jobs are known, and then nothing is claimed about her day. */
-export function WhenFacts({ offer, day }: { offer: Offer; day?: JobAround[] }) {
+/** `day` and `hold` are undefined until her jobs and wallet are known, and nothing is claimed. */
+type WhenFactsProps = { offer: Offer; day?: JobAround[]; hold?: PayoutHold | null };
+
+export function WhenFacts({ offer, day, hold }: WhenFactsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const otherJobs = day?.map(({ job }) =>
@@ -25,8 +27,13 @@ export function WhenFacts({ offer, day }: { offer: Offer; day?: JobAround[] }) {
       <FactRow
         icon="bank-outline"
         title={t('offer.paidOn', { date: format.date(payoutRunFor(offer.endAt)) })}
-        detail={t('offer.paidTo')}
-      />
+        detail={hold === null ? t('offer.paidTo') : undefined}>
+        {hold && (
+          <Text variant="label" tone="warning">
+            {t(`offer.paidOnlyIf.${hold}`, { minimum: format.rand(minimumPayoutCents) })}
+          </Text>
+        )}
+      </FactRow>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Offer } from '@dwj/core/contract/offers';
+import { findHoldForJob } from '@dwj/core/rules/payout-day';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '~/components/ui/Banner';
@@ -9,6 +10,7 @@ import type { Declining } from '~/hooks/useDeclining';
 import { useFreshness, type Readable } from '~/hooks/useFreshness';
 import { useJobs } from '~/hooks/useJobs';
 import { useTaxiFares } from '~/hooks/useTaxiFares';
+import { useWallet } from '~/hooks/useWallet';
 import { jobsAround } from '~/utils/day-fit';
 import { AcceptSheet } from './AcceptSheet';
 import { DecisionBar } from './DecisionBar';
@@ -29,6 +31,7 @@ export function OpenOffer({ offer, query, acceptance, declining }: OpenOfferProp
   const { t } = useTranslation();
   const { stale } = useFreshness(query);
   const { data: jobs } = useJobs();
+  const { data: wallet } = useWallet();
   const { fareTo, setFare } = useTaxiFares();
   const [sheet, setSheet] = useState<'accept' | 'decline' | null>(null);
   const close = () => setSheet(null);
@@ -52,7 +55,7 @@ export function OpenOffer({ offer, query, acceptance, declining }: OpenOfferProp
         {() => (
           <>
             <PayPanel offer={offer} />
-            <WhenFacts offer={offer} day={day} />
+            <WhenFacts offer={offer} day={day} hold={wallet && findHoldForJob(wallet, offer)} />
             <HouseholdFacts offer={offer} />
             <FareRow
               offer={offer}

@@ -12,6 +12,11 @@ export default {
   atMinimum: '{{rate}} per uur is die wettige minimum.',
   paidOn: 'Word op {{date}} uitbetaal',
   paidTo: 'In jou bankrekening',
+  paidOnlyIf: {
+    no_bank: 'Net as jy eers jou bankbesonderhede byvoeg',
+    bank_unverified: 'Net as jou bankrekening teen dan geverifieer is',
+    under_minimum: 'Net as jou beursie teen dan {{minimum}} het',
+  },
   place: '{{suburb}}, {{distance}}',
   addressLater: 'Die adres wys sodra jy aanvaar',
   rating: '{{rating}} uit 5 sterre',

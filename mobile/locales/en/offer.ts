@@ -9,6 +9,11 @@ export default {
   atMinimum: '{{rate}} an hour is the legal minimum.',
   paidOn: 'Paid out on {{date}}',
   paidTo: 'Into your bank account',
+  paidOnlyIf: {
+    no_bank: 'Only if you add your bank details first',
+    bank_unverified: 'Only if your bank account is verified by then',
+    under_minimum: 'Only if your wallet has {{minimum}} by then',
+  },
   place: '{{suburb}}, {{distance}}',
   addressLater: 'The address shows once you accept',
   rating: 'Rated {{rating}} out of 5',

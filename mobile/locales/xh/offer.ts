@@ -12,6 +12,11 @@ export default {
   atMinimum: 'I-{{rate}} ngeyure ngumvuzo ophantsi osemthethweni.',
   paidOn: 'Ihlawulwa ngo-{{date}}',
   paidTo: 'Kwiakhawunti yakho yebhanki',
+  paidOnlyIf: {
+    no_bank: 'Kuphela ukuba uqale wafaka iinkcukacha zebhanki',
+    bank_unverified: 'Kuphela ukuba iakhawunti yakho yebhanki sele iqinisekisiwe',
+    under_minimum: 'Kuphela ukuba isipaji sakho sele sine-{{minimum}}',
+  },
   place: '{{suburb}}, {{distance}}',
   addressLater: 'Idilesi ivela wakuba uvumile',
   rating: 'Iinkwenkwezi ezi-{{rating}} kwezi-5',

@@ -12,6 +12,11 @@ export default {
   atMinimum: 'U-{{rate}} ngehora uyiholo eliphansi elisemthethweni.',
   paidOn: 'Ikhokhwa ngo-{{date}}',
   paidTo: 'Ku-akhawunti yakho yasebhange',
+  paidOnlyIf: {
+    no_bank: 'Kuphela uma uqale ngokufaka imininingwane yasebhange',
+    bank_unverified: 'Kuphela uma i-akhawunti yakho yasebhange isiqinisekisiwe',
+    under_minimum: 'Kuphela uma isikhwama sakho sesino-{{minimum}}',
+  },
   place: '{{suburb}}, {{distance}}',
   addressLater: 'Ikheli livela uma usuwamukele',
   rating: 'Izinkanyezi ezi-{{rating}} kwezi-5',

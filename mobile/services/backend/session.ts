@@ -1,8 +1,8 @@
 import type { Role } from '@dwj/core/contract/endpoint';
 import { signInEndpoints } from '@dwj/core/contract/sign-in';
 import { observable } from '~/utils/observable';
-import { wipePhotos } from '../device/photo-files';
 import { failedWith, isRefusal, RequestFailure } from '~/utils/request-failure';
+import { wipePhotos } from '../device/photo-files';
 import { tokenVault, type Credentials } from '../device/token-vault';
 import { openUserStorage, wipeUserStorage } from '../device/user-storage';
 import { knownAnswers, type KnownAnswers } from './known-answers';
