@@ -4,6 +4,8 @@ import type { z } from 'zod';
 import { useNotice } from '~/contexts/NoticeProvider';
 import { userStorage } from '~/services/device/user-storage';
 
+export const storedKey = (key: string) => ['stored', key];
+
 /**
  * A value kept on this phone until she signs out, shared by every screen that asks for its key.
  * It is undefined while it is being read, and null if there is none. Saving null removes it.
@@ -12,7 +14,7 @@ export function useStored<Value>(key: string, schema: z.ZodType<Value>) {
   const { t } = useTranslation();
   const { announce } = useNotice();
   const queryClient = useQueryClient();
-  const queryKey = ['stored', key];
+  const queryKey = storedKey(key);
 
   const { data, isError } = useQuery({
     queryKey,

@@ -41,14 +41,15 @@ export const newMessage = z
   });
 export type NewMessage = z.output<typeof newMessage>;
 
-const seq = z
+/** As a query string or a form holds it. */
+export const typedSeq = z.coerce
+  .number<number>()
   .int()
   .min(0)
   .max(2 ** 31 - 1);
-const seqInQuery = z.coerce.number<number>().pipe(seq).optional();
 
 /** With neither, the newest page. */
-export const messageRange = z.object({ after: seqInQuery, before: seqInQuery });
+export const messageRange = z.object({ after: typedSeq.optional(), before: typedSeq.optional() });
 export type MessageRange = z.output<typeof messageRange>;
 
 export const messagePage = z.object({

@@ -12,12 +12,12 @@ export const leaveQueue = (db: Database, helperId: string, seenSeq: number) =>
   db.transaction(async (tx) => {
     await lockHelper(tx, helperId);
     const fromHer = and(eq(messages.threadId, helperId), eq(messages.sender, 'helper'));
-    if (await tx.$count(messages, and(fromHer, gt(messages.seq, seenSeq)))) return;
+    if (await tx.$count(messages, and(fromHer, gt(messages.seq, seenSeq)))) return false;
     await tx.delete(supportQueue).where(eq(supportQueue.helperId, helperId));
+    return true;
   });
 
 interface Answer {
-  clientId?: string | null;
   text: string;
   seenSeq: number;
 }
