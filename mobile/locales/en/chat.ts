@@ -1,1 +1,26 @@
-export default {};
+export default {
+  household: 'Household',
+  you: 'You',
+  intro:
+    'Phone numbers are hidden here, to keep you safe. This chat closes {{days}} days after the job.',
+  aboutJob: 'About the job in {{suburb}}, {{date}}',
+  aboutSomeJob: 'About one of your jobs',
+  closesOn: 'This chat closes on {{when}}.',
+  earlier: 'Show earlier messages',
+  message: 'Message',
+  send: 'Send',
+  sending: 'Sending',
+  waiting: 'Not sent yet',
+  notSent: 'Not sent',
+  heldUp: 'Not connected. Keep this chat open, and your message goes when the signal is back.',
+  delete: 'Delete',
+  tooLong: 'This is too long. Use at most {{max}} characters.',
+  photo: 'Photo',
+  addPhoto: 'Add a photo',
+  removePhoto: 'Remove this photo',
+  showPhoto: 'Show photo',
+  photoFailed: 'The photo did not load. Check your signal and tap again.',
+  refusals: {
+    thread_read_only: 'This chat is closed. You can read it, but not write in it.',
+  },
+};

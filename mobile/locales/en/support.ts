@@ -1,1 +1,15 @@
-export default {};
+export default {
+  title: 'Support',
+  open: 'Support is open now',
+  closed: 'Support is closed now',
+  hours: 'Monday to Saturday, {{opens}} to {{closes}}',
+  closesAt: 'We are here until {{time}}.',
+  answersFrom: 'We answer from {{when}}.',
+  intro: 'A person from our team answers here. Households cannot see this chat.',
+  chat: 'Chat with support',
+  leaveMessage: 'Leave a message',
+  send: 'Send message',
+  sent: 'We have your message. The answer will come to this app.',
+  invalid: 'Write your message, in at most {{max}} characters.',
+  readMessages: 'Read your messages',
+};

@@ -1,4 +1,30 @@
 import type english from '../en/chat';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  household: 'Usapho',
+  you: 'Wena',
+  intro:
+    'Iinombolo zefowuni ziyafihlwa apha, ukuze ukhuseleke. Le ncoko ivalwa kwiintsuku ezi-{{days}} emva komsebenzi.',
+  aboutJob: 'Malunga nomsebenzi e-{{suburb}}, {{date}}',
+  aboutSomeJob: 'Malunga nomnye wemisebenzi yakho',
+  closesOn: 'Le ncoko ivalwa ngo-{{when}}.',
+  earlier: 'Bonisa imiyalezo yangaphambili',
+  message: 'Umyalezo',
+  send: 'Thumela',
+  sending: 'Iyathumela',
+  waiting: 'Awukathunyelwa',
+  notSent: 'Awuthunyelwanga',
+  heldUp:
+    'Akuqhagamshelekanga. Gcina le ncoko ivuliwe, umyalezo wakho uza kuhamba xa inethiwekhi ibuya.',
+  delete: 'Cima',
+  tooLong: 'Oku kude kakhulu. Sebenzisa oonobumba abangadluli ku-{{max}}.',
+  photo: 'Ifoto',
+  addPhoto: 'Faka ifoto',
+  removePhoto: 'Susa le foto',
+  showPhoto: 'Bonisa ifoto',
+  photoFailed: 'Ifoto ayivulekanga. Jonga inethiwekhi uze ucofe kwakhona.',
+  refusals: {
+    thread_read_only: 'Le ncoko ivaliwe. Ungayifunda, kodwa awukwazi ukubhala kuyo.',
+  },
+} satisfies Words<typeof english>;

@@ -1,4 +1,47 @@
 import type english from '../en/reports';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  title: 'Iingxelo zam',
+  new: 'Xela ingxaki',
+  none: 'Akukho zingxelo',
+  older: 'Bonisa iingxelo ezindala',
+  private: 'Liqela lethu kuphela elifunda iingxelo zakho. Iintsapho azizokuze zizibone.',
+  category: 'Imalunga nantoni?',
+  chooseCategory: 'Khetha ukuba imalunga nantoni.',
+  categories: {
+    safety: 'Ukhuseleko',
+    pay: 'Intlawulo',
+    'no-show': 'Bekungekho mntu',
+    harassment: 'Ukuxhatshazwa',
+    other: 'Okunye',
+  },
+  inDanger: 'Usengozini ngoku? Fowuna kuqala.',
+  callPolice: 'Fowunela u-{{number}}, amapolisa',
+  callFree: 'Awunayo i-airtime? Fowunela u-{{number}}',
+  notAnEmergencyLine: 'Ingxelo ayiwabizi amapolisa. Yithumele xa ukhuselekile.',
+  dialYourself: 'Umnxeba awuqalanga. Zifowunele u-{{number}}.',
+  text: 'Kwenzeke ntoni?',
+  length: 'Bhala oonobumba aba-{{min}} ukuya ku-{{max}}. Sowubhale aba-{{typed}}.',
+  photos: 'Iifoto, ukuba unazo (ukuya ku-{{max}})',
+  takePhoto: 'Thatha ifoto',
+  choosePhoto: 'Khetha ifoto',
+  kept: 'Ayikathunyelwa. Igcinwe kule fowuni.',
+  send: 'Thumela ingxelo',
+  sent: 'Ingxelo yakho ithunyelwe.',
+  sentOn: 'Ithunyelwe ngo-{{when}}.',
+  deleteDraft: 'Cima le ngxelo',
+  deleteWarning: 'Ayithunyelwanga. Amagama akho neefoto kuza kucinywa.',
+  statuses: {
+    NotSent: 'Ayithunyelwanga',
+    Open: 'Ivuliwe',
+    InReview: 'Iyajongwa',
+    Resolved: 'Isonjululwe',
+  },
+  meanings: {
+    NotSent: 'Ikule fowuni kuphela. Yicofe ukuze ugqibe uze uthumele.',
+    Open: 'Ilinde iqela lethu.',
+    InReview: 'Iqela lethu liyayiphanda.',
+    Resolved: 'Iseyingxaki? Bhalela iqela lenkxaso.',
+  },
+} satisfies Words<typeof english>;

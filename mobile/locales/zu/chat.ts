@@ -1,4 +1,29 @@
 import type english from '../en/chat';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  household: 'Umndeni',
+  you: 'Wena',
+  intro:
+    'Izinombolo zocingo ziyafihlwa lapha, ukuze uphephe. Le ngxoxo ivalwa ezinsukwini ezingu-{{days}} ngemva komsebenzi.',
+  aboutJob: 'Mayelana nomsebenzi e-{{suburb}}, {{date}}',
+  aboutSomeJob: 'Mayelana nomunye wemisebenzi yakho',
+  closesOn: 'Le ngxoxo ivalwa ngo-{{when}}.',
+  earlier: 'Bonisa imilayezo yangaphambili',
+  message: 'Umlayezo',
+  send: 'Thumela',
+  sending: 'Iyathumela',
+  waiting: 'Awukathunyelwa',
+  notSent: 'Awuthunyelwanga',
+  heldUp: 'Akuxhumekile. Gcina le ngxoxo ivuliwe, umlayezo wakho uzohamba uma inethiwekhi ibuya.',
+  delete: 'Susa',
+  tooLong: 'Lokhu kude kakhulu. Sebenzisa izinhlamvu ezingadluli ku-{{max}}.',
+  photo: 'Isithombe',
+  addPhoto: 'Faka isithombe',
+  removePhoto: 'Susa lesi sithombe',
+  showPhoto: 'Bonisa isithombe',
+  photoFailed: 'Isithombe asivulekanga. Hlola inethiwekhi bese uthepha futhi.',
+  refusals: {
+    thread_read_only: 'Le ngxoxo ivaliwe. Ungayifunda, kodwa awukwazi ukubhala kuyo.',
+  },
+} satisfies Words<typeof english>;

@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JobNote } from '~/components/chat/JobNote';
+import { ReportFields } from '~/components/reports/ReportFields';
+import { ActionButton, IconButton } from '~/components/ui/ActionButton';
+import { Note } from '~/components/ui/Banner';
+import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
+import { Screen } from '~/components/ui/Screen';
+import { useNotice } from '~/contexts/NoticeProvider';
+import { useReportDraft } from '~/hooks/useReportDraft';
+
+export default function NewReportScreen() {
+  const { t } = useTranslation();
+  const { announce } = useNotice();
+  const { jobId } = useLocalSearchParams<{ jobId?: string }>();
+  const [deleting, setDeleting] = useState(false);
+  const report = useReportDraft(jobId || undefined, () => {
+    announce({ message: t('reports.sent'), tone: 'success' });
+    router.dismissTo('/reports');
+  });
+
+  return (
+    <Screen
+      title={t('reports.new')}
+      headerAction={
+        report.isKept && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('reports.deleteDraft')}
+            disabled={report.busy}
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+      footer={
+        <>
+          {report.isKept && <Note icon="pencil-outline" message={t('reports.kept')} />}
+          <ActionButton label={t('reports.send')} busy={report.busy} onPress={report.send} />
+        </>
+      }>
+      {jobId && <JobNote jobId={jobId} />}
+      {report.ready && <ReportFields report={report} />}
+      <Note icon="shield-check-outline" message={t('reports.private')} />
+      <ConfirmSheet
+        danger
+        open={deleting}
+        title={t('reports.deleteDraft')}
+        message={t('reports.deleteWarning')}
+        confirmLabel={t('chat.delete')}
+        onClose={() => setDeleting(false)}
+        onConfirm={() => {
+          report.discard();
+          setDeleting(false);
+        }}
+      />
+    </Screen>
+  );
+}

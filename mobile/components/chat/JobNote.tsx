@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Note } from '~/components/ui/Banner';
+import { useFormat } from '~/hooks/useFormat';
+import { useJobs } from '~/hooks/useJobs';
+
+/** Says which job a message or a report is about. */
+export function JobNote({ jobId }: { jobId?: string | null }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const job = useJobs().data?.find(({ id }) => id === jobId);
+  if (!jobId) return null;
+  const message = job
+    ? t('chat.aboutJob', { suburb: job.suburb, date: format.date(job.startAt) })
+    : t('chat.aboutSomeJob');
+  return <Note icon="briefcase-outline" message={message} />;
+}

@@ -1,0 +1,57 @@
+import type { Message } from '@dwj/core/contract/messages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { useFormat } from '~/hooks/useFormat';
+import type { OpenThread } from '~/hooks/useThread';
+import { Bubble } from './Bubble';
+import { UnsentBubble } from './UnsentBubble';
+
+export type MessageListProps = {
+  thread: OpenThread;
+  otherName: string;
+  /** Stands above the first message. */
+  intro: ReactNode;
+};
+
+export function MessageList({ thread, otherName, intro }: MessageListProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { query, outbox, earlier } = thread;
+
+  function drawMessage(message: Message) {
+    const hers = message.sender === 'helper';
+    const caption = `${hers ? t('chat.you') : otherName} · ${format.dateTime(message.sentAt)}`;
+    return <Bubble message={message} hers={hers} caption={caption} />;
+  }
+
+  return (
+    // Inverted, so that it opens at the newest message and stays there as the keyboard comes up.
+    <FlatList
+      inverted
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={20}
+      data={[...(query.data?.messages ?? []), ...outbox.waiting].reverse()}
+      keyExtractor={(item) => ('seq' in item ? `${item.seq}` : item.clientId)}
+      renderItem={({ item }) =>
+        'seq' in item ? drawMessage(item) : <UnsentBubble thread={thread} message={item} />
+      }
+      ListFooterComponent={
+        <View className="gap-2 pb-4">
+          {earlier ? (
+            <ActionButton
+              variant="link"
+              label={t('chat.earlier')}
+              busy={earlier.busy}
+              onPress={earlier.run}
+            />
+          ) : (
+            intro
+          )}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Image } from 'react-native';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { FieldError } from '~/components/ui/TextField';
+import { useRemotePhoto } from '~/hooks/useRemotePhoto';
+
+/** A button until it is tapped, to save her data. */
+export function RemotePhoto({ url }: { url: string }) {
+  const { t } = useTranslation();
+  const { data, isFetching, isError, refetch } = useRemotePhoto(url);
+  if (data) {
+    return (
+      <Image
+        accessible
+        alt={t('chat.photo')}
+        source={data}
+        resizeMode="contain"
+        style={{ width: 224, maxWidth: '100%', height: 224 }}
+      />
+    );
+  }
+  return (
+    <>
+      <ActionButton
+        variant="secondary"
+        icon="image-outline"
+        label={t('chat.showPhoto')}
+        busy={isFetching}
+        onPress={() => void refetch()}
+      />
+      {isError && !isFetching && <FieldError message={t('chat.photoFailed')} />}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Text } from '~/components/ui/Text';
+import { useNotice } from '~/contexts/NoticeProvider';
+
+const police = '10111';
+const anyCellphone = '112';
+
+/** Needs no server, so it shows offline too. */
+export function EmergencyPanel() {
+  const { t } = useTranslation();
+  const { announce } = useNotice();
+  const dial = (number: string) => () =>
+    void openURL(`tel:${number}`).catch(() =>
+      announce({ message: t('reports.dialYourself', { number }), tone: 'danger' })
+    );
+  return (
+    <View role="alert" className="gap-2 rounded-card bg-danger-tint p-4">
+      <Text variant="subheading" tone="danger">
+        {t('reports.inDanger')}
+      </Text>
+      <ActionButton
+        variant="danger"
+        icon="phone"
+        label={t('reports.callPolice', { number: police })}
+        onPress={dial(police)}
+      />
+      <ActionButton
+        variant="danger"
+        icon="phone"
+        label={t('reports.callFree', { number: anyCellphone })}
+        onPress={dial(anyCellphone)}
+      />
+      <Text variant="small">{t('reports.notAnEmergencyLine')}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  maxReportLength,
+  maxReportPhotos,
+  minReportLength,
+  reportCategories,
+} from '@dwj/core/contract/reports';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AttachedPhoto } from '~/components/chat/AttachedPhoto';
+import { PhotoProblemBanner } from '~/components/photos/PhotoProblemBanner';
+import { Chip } from '~/components/ui/Chip';
+import { Text } from '~/components/ui/Text';
+import { FieldError, TextField } from '~/components/ui/TextField';
+import type { ReportInProgress } from '~/hooks/useReportDraft';
+import { EmergencyPanel } from './EmergencyPanel';
+
+const limits = { min: minReportLength, max: maxReportLength };
+const photoSources = [
+  { source: 'camera', icon: 'camera-outline', label: 'reports.takePhoto' },
+  { source: 'gallery', icon: 'image-outline', label: 'reports.choosePhoto' },
+] as const;
+
+export function ReportFields({ report }: { report: ReportInProgress }) {
+  const { t } = useTranslation();
+  const { draft, edit, isWrong, picker, busy } = report;
+  const lengthWords = t('reports.length', { ...limits, typed: draft.text.trim().length });
+  return (
+    <>
+      <View className="gap-1">
+        <Text variant="label">{t('reports.category')}</Text>
+        <View
+          role="radiogroup"
+          aria-label={t('reports.category')}
+          className="flex-row flex-wrap gap-x-2">
+          {reportCategories.map((category) => (
+            <Chip
+              key={category}
+              role="radio"
+              label={t(`reports.categories.${category}`)}
+              selected={category === draft.category}
+              disabled={busy}
+              onPress={() => edit({ category })}
+            />
+          ))}
+        </View>
+        {isWrong('category') && <FieldError message={t('reports.chooseCategory')} />}
+      </View>
+
+      {draft.category === 'safety' && <EmergencyPanel />}
+
+      <TextField
+        multiline
+        label={t('reports.text')}
+        hint={lengthWords}
+        error={isWrong('text') ? lengthWords : undefined}
+        value={draft.text}
+        readOnly={busy}
+        onChangeText={(text) => edit({ text })}
+      />
+
+      <View className="gap-1">
+        <Text variant="label">{t('reports.photos', { max: maxReportPhotos })}</Text>
+        <View className="flex-row flex-wrap items-center gap-2">
+          {draft.photos.map((photo, place) => (
+            <AttachedPhoto
+              key={place}
+              photo={photo}
+              disabled={busy}
+              onRemove={() => report.removePhoto(photo)}
+            />
+          ))}
+        </View>
+        {draft.photos.length < maxReportPhotos && (
+          <View className="flex-row flex-wrap gap-x-2">
+            {photoSources.map(({ source, icon, label }) => (
+              <Chip
+                key={source}
+                icon={icon}
+                label={t(label)}
+                disabled={busy || picker.busy}
+                onPress={() => void picker.pick(source)}
+              />
+            ))}
+          </View>
+        )}
+        <PhotoProblemBanner problem={picker.problem} />
+      </View>
+    </>
+  );
+}

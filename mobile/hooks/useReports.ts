@@ -1,0 +1,14 @@
+import { reportEndpoints } from '@dwj/core/contract/reports';
+import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { callEndpoint } from '~/services/backend/client';
+
+export const reportsQuery = infiniteQueryOptions({
+  queryKey: ['reports'],
+  queryFn: ({ pageParam }) =>
+    callEndpoint(reportEndpoints.list, { query: { cursor: pageParam || undefined } }),
+  initialPageParam: '',
+  getNextPageParam: (page) => page.nextCursor,
+});
+
+export const useReports = () =>
+  useInfiniteQuery({ ...reportsQuery, select: ({ pages }) => pages.flatMap((p) => p.reports) });

@@ -1,0 +1,29 @@
+import {
+  chatEndpoints,
+  jobSocketPath,
+  supportEndpoints,
+  supportSocketPath,
+  type MessageRange,
+} from '@dwj/core/contract/messages';
+import { callEndpoint, fillPath } from './client';
+
+/** A job's id, or "support". */
+export type ThreadId = string;
+
+export const supportThreadId = 'support';
+
+const supportCalls = {
+  socketPath: supportSocketPath,
+  list: (query: MessageRange) => callEndpoint(supportEndpoints.list, { query }),
+  markRead: () => callEndpoint(supportEndpoints.markRead),
+};
+
+export function threadCalls(id: ThreadId): typeof supportCalls {
+  if (id === supportThreadId) return supportCalls;
+  const params = { id };
+  return {
+    socketPath: fillPath(jobSocketPath, params),
+    list: (query) => callEndpoint(chatEndpoints.list, { params, query }),
+    markRead: () => callEndpoint(chatEndpoints.markRead, { params }),
+  };
+}
