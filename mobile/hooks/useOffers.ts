@@ -1,7 +1,17 @@
-import { offerEndpoints } from '@dwj/core/contract/offers';
+import { offerEndpoints, type Offer } from '@dwj/core/contract/offers';
+import { toMs } from '@dwj/core/rules/local-time';
 import { isSoundOffer } from '@dwj/core/rules/wage-floor';
-import { infiniteQueryOptions, useInfiniteQuery, type QueryClient } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { callEndpoint } from '~/services/backend/client';
+import { withOffer, type OfferPage } from '~/utils/offer-order';
+import { useNowAt } from './useNowAt';
 
 export const offersQuery = infiniteQueryOptions({
   queryKey: ['offers', 'list'],
@@ -11,23 +21,50 @@ export const offersQuery = infiniteQueryOptions({
   getNextPageParam: (page) => page.nextCursor,
 });
 
+/** The second check: whatever a server sends, an unlawful offer is never shown. */
+export const soundOffersIn = ({ pages }: Pick<InfiniteData<OfferPage>, 'pages'>) =>
+  pages.flatMap((page) => page.offers).filter(isSoundOffer);
+
+/** Her open offers. One leaves the moment that it expires, with or without a signal. */
 export function useOffers() {
-  return useInfiniteQuery({
-    ...offersQuery,
-    select: ({ pages }) => pages.flatMap((page) => page.offers).filter(isSoundOffer),
-  });
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({ ...offersQuery, select: soundOffersIn });
+  const { data: loaded, hasNextPage, isFetching, isFetchNextPageError } = query;
+  const now = useNowAt(loaded?.map(({ expiresAt }) => expiresAt) ?? []);
+  const data = useMemo(() => loaded?.filter((offer) => toMs(offer.expiresAt) > now), [loaded, now]);
+
+  return {
+    data,
+    // A later page that failed takes nothing from the pages that she has.
+    error: isFetchNextPageError ? null : query.error,
+    dataUpdatedAt: query.dataUpdatedAt,
+    refetch() {
+      changePages(queryClient, (pages) => pages.slice(0, 1));
+      return query.refetch();
+    },
+    hasMore: hasNextPage,
+    moreFailed: isFetchNextPageError && !isFetching,
+    /** Undefined while there is no more, or a read is under way. */
+    loadMore: hasNextPage && !isFetching ? () => void query.fetchNextPage() : undefined,
+  };
 }
 
-export function dropFromOffers(queryClient: QueryClient, offerId: string) {
-  queryClient.setQueryData(
-    offersQuery.queryKey,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          offers: page.offers.filter((offer) => offer.id !== offerId),
-        })),
-      }
-  );
+export type Offers = ReturnType<typeof useOffers>;
+
+function changePages(queryClient: QueryClient, change: (pages: OfferPage[]) => OfferPage[]) {
+  const { queryKey } = offersQuery;
+  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  if (!data) return;
+  const pages = change(data.pages);
+  const pageParams = data.pageParams.slice(0, pages.length);
+  // One change says nothing about how fresh the rest of the list is.
+  queryClient.setQueryData(queryKey, { pages, pageParams }, { updatedAt: dataUpdatedAt });
 }
+
+export const addToOffers = (queryClient: QueryClient, offer: Offer) =>
+  changePages(queryClient, (pages) => withOffer(pages, offer));
+
+export const dropFromOffers = (queryClient: QueryClient, offerId: string) =>
+  changePages(queryClient, (pages) =>
+    pages.map((page) => ({ ...page, offers: page.offers.filter(({ id }) => id !== offerId) }))
+  );

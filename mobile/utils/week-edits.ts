@@ -70,3 +70,8 @@ export function applyHint(saved: Required<Hours>, { km, day, times }: HintParams
   });
   return data && { ...data, availability: joinBlocks(data.availability) };
 }
+
+const summary = ({ radiusKm, availability }: Hours) =>
+  [radiusKm, ...sortBlocks(availability).map((block) => block.weekday + showTimes(block))].join();
+
+export const sameHours = (a: Hours, b: Hours) => summary(a) === summary(b);

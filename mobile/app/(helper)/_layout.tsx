@@ -1,10 +1,12 @@
 import { Stack } from 'expo-router';
 import { stackOptions } from '~/constants/navigation';
+import { useLiveUpdates } from '~/hooks/useLiveUpdates';
 
 // A screen opened from a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' };
 
 /** Every route in this folder is for a signed-in helper who has a profile. */
 export default function HelperLayout() {
+  useLiveUpdates();
   return <Stack screenOptions={stackOptions} />;
 }

@@ -1,12 +1,15 @@
-import { signedOutCloseCode, socketBeatSeconds, socketProtocol } from '@dwj/core/contract/live';
+import { socketBeatSeconds, socketProtocol } from '@dwj/core/contract/live';
+import { meEndpoints } from '@dwj/core/contract/me';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { z } from 'zod';
-import { freshAccessToken, socketUrl } from './client';
+import { callEndpoint, freshAccessToken, socketUrl } from './client';
 
 const handshakeMs = 15_000;
 const longestSilenceMs = (socketBeatSeconds + 15) * 1000;
 /** A socket that drops sooner than this counts as a failed try, so flapping backs off too. */
 const steadyAfterMs = 10_000;
+/** Trying a server that cannot be reached costs next to no data. A refused handshake does. */
+const longestWaitMs = { unreachable: 30_000, refused: 900_000 };
 
 type SocketOptions<Event> = {
   path: string;
@@ -15,7 +18,6 @@ type SocketOptions<Event> = {
   onEvent: (event: Event) => void;
   /** Called on every opening and drop. Anything sent before an opening was missed. */
   onConnection: (open: boolean) => void;
-  longestWaitMs?: number;
 };
 
 /** Up to half is taken off at random, so that phones do not all return at once after a restart. */
@@ -32,17 +34,17 @@ function parseFrame(data: unknown): unknown {
 
 /** Keeps a signed-in socket open until `close`, through drops, silence and expired tokens. */
 export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
-  const { path, events, onEvent, onConnection, longestWaitMs = 30_000 } = options;
+  const { path, events, onEvent, onConnection } = options;
   let state: 'waiting' | 'connecting' | 'open' | 'closed' = 'waiting';
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failedTries = 0;
   let openedAt = 0;
-  let refusedToken: string | undefined;
+  let tokenInDoubt = false;
 
   function after(ms: number, action: () => void) {
     clearTimeout(timer);
-    timer = setTimeout(action, ms);
+    timer = setTimeout(() => action(), ms);
   }
 
   /** A dead socket may never report its own closing, so nothing waits for that. */
@@ -54,12 +56,13 @@ export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
     socket = undefined;
   }
 
-  function drop() {
+  function drop(longestMs = longestWaitMs.refused) {
     const wasOpen = state === 'open';
     release();
     state = 'waiting';
+    if (wasOpen || failedTries === 0) tokenInDoubt = true;
     if (wasOpen && Date.now() - openedAt > steadyAfterMs) failedTries = 0;
-    after(waitBefore(failedTries++, longestWaitMs), connect);
+    after(waitBefore(failedTries++, longestMs), connect);
     if (wasOpen) onConnection(false);
   }
 
@@ -79,19 +82,23 @@ export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
     };
     // Every error is followed by a close.
     socket.onerror = () => {};
-    socket.onclose = ({ code }) => {
-      if (code === signedOutCloseCode) refusedToken = token;
-      drop();
-    };
+    socket.onclose = () => drop();
+  }
+
+  /** A refused handshake gives no reason, so a plain call renews the token or signs her out. */
+  async function usableToken() {
+    if (tokenInDoubt) await callEndpoint(meEndpoints.read);
+    tokenInDoubt = false;
+    return freshAccessToken();
   }
 
   function connect() {
     if (state !== 'waiting' || !onlineManager.isOnline()) return;
     clearTimeout(timer);
     state = 'connecting';
-    freshAccessToken(refusedToken)
+    usableToken()
       .then((token) => state === 'connecting' && dial(token))
-      .catch(() => state === 'connecting' && drop());
+      .catch(() => state === 'connecting' && drop(longestWaitMs.unreachable));
   }
 
   const subscriptions = [
@@ -110,8 +117,6 @@ export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
       if (state === 'open') socket?.send(JSON.stringify(event));
       return state === 'open';
     },
-    /** Skips the wait, for when something else shows that the server is back. */
-    retryNow: connect,
     close() {
       state = 'closed';
       release();

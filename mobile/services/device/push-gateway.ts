@@ -24,7 +24,6 @@ export interface PushGateway {
 // She pays for every byte: these keep an hour without a socket under 50 KB.
 export const pollEveryMs = 3 * minuteMs;
 const pollsPerFullRead = 5;
-const longestRedialMs = 15 * minuteMs;
 
 /** Push without a vendor: the live socket, and polling for as long as the socket is down. */
 function createLocalGateway(): PushGateway {
@@ -54,7 +53,6 @@ function createLocalGateway(): PushGateway {
       events: liveEvent,
       onEvent: (event) => event.type !== 'beat' && deliver(event),
       onConnection,
-      longestWaitMs: longestRedialMs,
     });
     return () => {
       socket.close();

@@ -1,5 +1,80 @@
+import { router, useIsFocused } from 'expo-router';
+import {
+  NotificationsBanner,
+  PauseBanner,
+  VerificationBanner,
+} from '~/components/offers/AccessBanners';
+import { MissedOffers } from '~/components/offers/MissedOffers';
+import { NoOffers } from '~/components/offers/NoOffers';
+import { OfferList } from '~/components/offers/OfferList';
+import { OffersHeading } from '~/components/offers/OffersHeading';
 import { Screen } from '~/components/ui/Screen';
+import { shortListLength } from '~/constants/offers';
+import { useFreshness } from '~/hooks/useFreshness';
+import { markOfferSeen, useNewOfferIds } from '~/hooks/useNewOffers';
+import { useNotifications } from '~/hooks/useNotifications';
+import { useOfferAccess } from '~/hooks/useOfferAccess';
+import { useOfferHints } from '~/hooks/useOfferHints';
+import { useOffers } from '~/hooks/useOffers';
+import { useTaxiFares } from '~/hooks/useTaxiFares';
+import type { HintParams } from '~/utils/week-edits';
+
+const openHours = (params?: HintParams) => router.navigate({ pathname: '/hours', params });
+
+function openOffer(id: string) {
+  markOfferSeen(id);
+  router.navigate(`/offer/${id}`);
+}
 
 export default function OffersRoute() {
-  return <Screen>{null}</Screen>;
+  const onScreen = useIsFocused();
+  const { me, lock, pausedUntil, refetch: readMe } = useOfferAccess();
+  const offers = useOffers();
+  const { stale } = useFreshness(offers);
+  const notifications = useNotifications();
+  const { fareTo } = useTaxiFares();
+  const newIds = useNewOfferIds();
+
+  const hasHours = Boolean(me?.availability.length);
+  const isShort = offers.data !== undefined && offers.data.length <= shortListLength;
+  const wantsHints = isShort && hasHours && !lock && !stale;
+  const hintsQuery = useOfferHints(wantsHints && onScreen);
+  const hints = wantsHints ? hintsQuery.data : undefined;
+  if (!me) return null;
+
+  const { wanted, permission, ask } = notifications;
+  const header = (
+    <>
+      <OffersHeading firstName={me.firstName} radiusKm={me.radiusKm} onChangeHours={openHours} />
+      <VerificationBanner
+        state={me.verification}
+        onOpen={() => router.navigate('/join/id-check')}
+      />
+      {pausedUntil && (
+        <PauseBanner until={pausedUntil} onContest={() => router.navigate('/support')} />
+      )}
+      {wanted && (permission === 'denied' || (permission === 'undecided' && !lock)) && (
+        <NotificationsBanner denied={permission === 'denied'} onAsk={ask} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen inTabs scroll={false}>
+      <OfferList
+        offers={offers}
+        stale={stale}
+        onScreen={onScreen}
+        newIds={newIds}
+        fareTo={fareTo}
+        header={header}
+        empty={<NoOffers lock={lock} hasHours={hasHours} hints={hints} onChangeHours={openHours} />}
+        footer={hints && <MissedOffers hints={hints} wording="more" onChoose={openHours} />}
+        onOpen={openOffer}
+        onRefresh={() =>
+          Promise.all([offers.refetch(), readMe(), wantsHints && hintsQuery.refetch()])
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,70 @@
+import type { Hours } from '@dwj/core/contract/me';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HoursForm } from '~/components/hours/HoursForm';
+import { Banner } from '~/components/ui/Banner';
+import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
+import { useFormat } from '~/hooks/useFormat';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
+import { useOfferAccess } from '~/hooks/useOfferAccess';
+import { useOfferChart } from '~/hooks/useOfferChart';
+import { useSaveHours } from '~/hooks/useSaveHours';
+import { applyHint, blocksOn, sameHours, showTimes, type HintParams } from '~/utils/week-edits';
+
+export default function HoursRoute() {
+  const { me, lock } = useOfferAccess();
+  return me && <HoursEditor saved={me} canCount={!lock} />;
+}
+
+function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const params = useLocalSearchParams<HintParams>();
+  const [hinted] = useState(() => applyHint(saved, params));
+  const [edited, setEdited] = useState<Required<Hours>>();
+  const [done, setDone] = useState(false);
+  const chart = useOfferChart((edited ?? hinted ?? saved).availability, canCount && !done);
+  const save = useSaveHours(() => setDone(true));
+  const guard = useLeaveGuard(!done && edited !== undefined && !sameHours(edited, saved));
+
+  // After the render that lifts the guard.
+  useEffect(() => {
+    if (done) router.dismissTo('/');
+  }, [done]);
+
+  const weekday = Number(params.day);
+  const filledIn =
+    hinted &&
+    (params.day
+      ? t('hours.filledDay', {
+          day: format.weekday(weekday),
+          times: blocksOn(hinted.availability, weekday).map(showTimes).join(', '),
+        })
+      : t('hours.filledRadius', { km: hinted.radiusKm }));
+
+  return (
+    <>
+      <HoursForm
+        title={t('hours.title')}
+        initial={hinted ?? saved}
+        chart={chart}
+        submitLabel={t('common.save')}
+        busy={save.busy}
+        error={save.failure}
+        onChange={setEdited}
+        onSubmit={save.run}>
+        {filledIn && <Banner tone="success" icon="lightbulb-on-outline" message={filledIn} />}
+      </HoursForm>
+      <ConfirmSheet
+        open={guard.asking}
+        title={t('hours.leave.question')}
+        message={t('hours.leave.message')}
+        confirmLabel={t('hours.leave.confirm')}
+        danger
+        onConfirm={guard.leave}
+        onClose={guard.stay}
+      />
+    </>
+  );
+}

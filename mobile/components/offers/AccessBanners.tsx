@@ -1,0 +1,48 @@
+import type { VerificationState } from '@dwj/core/contract/me';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '~/hooks/useFormat';
+import { Banner } from '../ui/Banner';
+
+type VerificationBannerProps = { state: VerificationState; onOpen: () => void };
+
+export function VerificationBanner({ state, onOpen }: VerificationBannerProps) {
+  const { t } = useTranslation();
+  if (state === 'Approved') return null;
+  return (
+    <Banner
+      icon="card-account-details-outline"
+      tone={state === 'Rejected' ? 'danger' : 'warning'}
+      title={t(`offers.verification.${state}.title`)}
+      message={t(`offers.verification.${state}.message`)}
+      action={{ label: t(`offers.verification.${state}.action`), onPress: onOpen }}
+    />
+  );
+}
+
+export function PauseBanner({ until, onContest }: { until: string; onContest: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Banner
+      icon="pause-circle-outline"
+      title={t('offers.pause.title', { until: format.dateTime(until) })}
+      message={t('offers.pause.message')}
+      action={{ label: t('offers.pause.contest'), onPress: onContest }}
+    />
+  );
+}
+
+type NotificationsBannerProps = { denied: boolean; onAsk?: () => void };
+
+export function NotificationsBanner({ denied, onAsk }: NotificationsBannerProps) {
+  const { t } = useTranslation();
+  const askWords = t(denied ? 'offers.notifications.denied' : 'offers.notifications.undecided');
+  return (
+    <Banner
+      icon={denied ? 'bell-off-outline' : 'bell-outline'}
+      tone={denied ? 'warning' : 'ink'}
+      message={onAsk ? askWords : t('offers.notifications.blocked')}
+      action={onAsk && { label: t('offers.notifications.turnOn'), onPress: onAsk }}
+    />
+  );
+}

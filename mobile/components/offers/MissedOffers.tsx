@@ -1,0 +1,48 @@
+import type { Hints } from '@dwj/core/contract/offers';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '~/hooks/useFormat';
+import { longerDayParams, widerRadiusParams, type HintParams } from '~/utils/week-edits';
+import { MenuRow } from '../ui/MenuRow';
+
+type MissedOffersProps = {
+  hints: Hints;
+  /** Under a list, the counts are of offers "more". */
+  wording: 'only' | 'more';
+  onChoose: (change: HintParams) => void;
+};
+
+/** A row for each single change that would bring her offers. */
+export function MissedOffers({ hints, wording, onChoose }: MissedOffersProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { widerRadius, longerDay } = hints;
+  return (
+    <View className="gap-3">
+      {widerRadius && (
+        <MenuRow
+          filled={wording === 'only'}
+          icon="map-marker-radius-outline"
+          title={t(`offers.hints.${wording}.within`, {
+            count: widerRadius.count,
+            km: widerRadius.radiusKm,
+          })}
+          detail={t('offers.hints.widen')}
+          onPress={() => onChoose(widerRadiusParams(widerRadius))}
+        />
+      )}
+      {longerDay && (
+        <MenuRow
+          filled={wording === 'only'}
+          icon="calendar-plus"
+          title={t(`offers.hints.${wording}.onDay`, {
+            count: longerDay.count,
+            day: format.weekday(longerDay.weekday),
+          })}
+          detail={t('offers.hints.outsideHours')}
+          onPress={() => onChoose(longerDayParams(longerDay))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Offer } from '@dwj/core/contract/offers';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { nextRows } from '~/utils/steady-rows';
+
+/** Long enough to read that an offer has gone. */
+const farewellMs = 2500;
+const noOffers: Offer[] = [];
+
+/** Her offers as rows that keep still through `pinnedThrough`. See nextRows. */
+export function useSteadyRows(offers: Offer[] | undefined, pinnedThrough?: Offer, unseen = false) {
+  const inputs = { offers, pinnedThrough, unseen };
+  const [state, setState] = useState(() => ({
+    ...inputs,
+    ...nextRows([], offers ?? noOffers, {}),
+  }));
+
+  /** A list that starts again, or that she is not looking at, has nothing to keep still. */
+  const advance = (sweep: boolean) => ({
+    ...inputs,
+    ...nextRows(offers && !unseen ? state.rows : [], offers ?? noOffers, {
+      pinnedThrough: offers && !unseen ? pinnedThrough : undefined,
+      sweep,
+    }),
+  });
+
+  if (state.offers !== offers || state.pinnedThrough !== pinnedThrough || state.unseen !== unseen) {
+    setState(advance(false));
+  }
+
+  const sweep = useEffectEvent(() => setState(advance(true)));
+  const goneIds = state.rows.flatMap(({ offer, gone }) => (gone ? offer.id : [])).join();
+  useEffect(() => {
+    if (!goneIds) return;
+    const timer = setTimeout(() => sweep(), farewellMs);
+    return () => clearTimeout(timer);
+  }, [goneIds, pinnedThrough]);
+
+  return state;
+}
