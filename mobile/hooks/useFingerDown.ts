@@ -1,29 +1,29 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** Between two swipes, or two tries at a tap, her finger is still over the list. */
 const lingerMs = 1200;
 
+type Hold = 'touch' | 'pointer' | 'drag';
+
 /** Whether she is touching a list or has just done so. Spread the handlers on the list's parts. */
 export function useFingerDown() {
-  const [down, setDown] = useState(false);
-  const holds = useRef(new Set<string>());
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  /** Null when she has let go for long enough; empty in the moments before that. */
+  const [holds, setHolds] = useState<Hold[] | null>(null);
+  const lingering = holds?.length === 0;
 
-  const hold = (kind: string) => () => {
-    clearTimeout(timer.current);
-    holds.current.add(kind);
-    setDown(true);
-  };
-  const release = (kind: string) => () => {
-    if (holds.current.delete(kind) && holds.current.size === 0) {
-      timer.current = setTimeout(() => setDown(false), lingerMs);
-    }
-  };
+  useEffect(() => {
+    if (!lingering) return;
+    const timer = setTimeout(() => setHolds(null), lingerMs);
+    return () => clearTimeout(timer);
+  }, [lingering]);
+
+  const hold = (kind: Hold) => () => setHolds((held) => [...(held ?? []), kind]);
+  const release = (kind: Hold) => () =>
+    setHolds((held) => held && held.filter((other) => other !== kind));
 
   // A scroll cancels the touch on Android and the pointer in a browser, so each is followed apart.
   return {
-    down,
+    down: holds !== null,
     frameHandlers: {
       onTouchStart: hold('touch'),
       onTouchEnd: release('touch'),

@@ -53,12 +53,13 @@ export type Offers = ReturnType<typeof useOffers>;
 
 function changePages(queryClient: QueryClient, change: (pages: OfferPage[]) => OfferPage[]) {
   const { queryKey } = offersQuery;
-  const { data, dataUpdatedAt } = queryClient.getQueryState(queryKey) ?? {};
+  const { data, dataUpdatedAt, error } = queryClient.getQueryState(queryKey) ?? {};
   if (!data) return;
   const pages = change(data.pages);
   const pageParams = data.pageParams.slice(0, pages.length);
   // One change says nothing about how fresh the rest of the list is.
   queryClient.setQueryData(queryKey, { pages, pageParams }, { updatedAt: dataUpdatedAt });
+  if (error) void queryClient.invalidateQueries({ queryKey });
 }
 
 export const addToOffers = (queryClient: QueryClient, offer: Offer) =>

@@ -4,23 +4,20 @@ import { nextRows } from '~/utils/steady-rows';
 
 /** Long enough to read that an offer has gone. */
 const farewellMs = 2500;
-const noOffers: Offer[] = [];
 
 /** Her offers as rows that keep still through `pinnedThrough`. See nextRows. */
 export function useSteadyRows(offers: Offer[] | undefined, pinnedThrough?: Offer, unseen = false) {
   const inputs = { offers, pinnedThrough, unseen };
   const [state, setState] = useState(() => ({
     ...inputs,
-    ...nextRows([], offers ?? noOffers, {}),
+    ...nextRows([], offers ?? [], {}),
   }));
 
-  /** A list that starts again, or that she is not looking at, has nothing to keep still. */
+  // A list that starts again, or that she is not looking at, has nothing to keep still.
+  const drawn = offers && !unseen ? state.rows : [];
   const advance = (sweep: boolean) => ({
     ...inputs,
-    ...nextRows(offers && !unseen ? state.rows : [], offers ?? noOffers, {
-      pinnedThrough: offers && !unseen ? pinnedThrough : undefined,
-      sweep,
-    }),
+    ...nextRows(drawn, offers ?? [], { pinnedThrough: drawn[0] && pinnedThrough, sweep }),
   });
 
   if (state.offers !== offers || state.pinnedThrough !== pinnedThrough || state.unseen !== unseen) {
