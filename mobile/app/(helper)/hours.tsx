@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoursForm } from '~/components/hours/HoursForm';
-import { Banner } from '~/components/ui/Banner';
 import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
 import { useFormat } from '~/hooks/useFormat';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
@@ -53,9 +52,9 @@ function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: bo
         busy={save.busy}
         error={save.failure}
         onChange={setEdited}
-        onSubmit={save.run}>
-        {filledIn && <Banner tone="success" icon="lightbulb-on-outline" message={filledIn} />}
-      </HoursForm>
+        note={edited ? undefined : filledIn}
+        onSubmit={save.run}
+      />
       <ConfirmSheet
         open={guard.asking}
         title={t('hours.leave.question')}

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { OfferChart } from '~/hooks/useOfferChart';
 import { ActionButton } from '../ui/ActionButton';
+import { Note } from '../ui/Banner';
 import type { HeaderProps } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { FieldError } from '../ui/TextField';
@@ -17,6 +18,8 @@ type HoursFormProps = HeaderProps & {
   submitLabel: string;
   busy?: boolean;
   error?: string;
+  /** Shown over the button, where it can come and go without moving the form. */
+  note?: string;
   /** Offer counts for the hours on screen, where there is an account to count them for. */
   chart?: OfferChart;
   /** Shown above the form. */
@@ -25,8 +28,18 @@ type HoursFormProps = HeaderProps & {
 
 /** A whole screen: how far she travels and when she works, with the button pinned below. */
 export function HoursForm(props: HoursFormProps) {
-  const { initial, onSubmit, onChange, submitLabel, busy, error, chart, children, ...header } =
-    props;
+  const {
+    initial,
+    onSubmit,
+    onChange,
+    submitLabel,
+    busy,
+    error,
+    note,
+    chart,
+    children,
+    ...header
+  } = props;
   const [hours, setHours] = useState(() => ({
     radiusKm: initial.radiusKm,
     availability: joinBlocks(initial.availability),
@@ -42,6 +55,7 @@ export function HoursForm(props: HoursFormProps) {
       {...header}
       footer={
         <>
+          {note && <Note icon="lightbulb-on-outline" tone="success" message={note} />}
           <FieldError message={error} />
           <ActionButton label={submitLabel} busy={busy} onPress={() => onSubmit(hours)} />
         </>

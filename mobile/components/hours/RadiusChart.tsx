@@ -3,9 +3,9 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 const radii = Array.from({ length: maxRadiusKm - minRadiusKm + 1 }, (_, n) => minRadiusKm + n);
-const tallest = 56;
+const tallest = 48;
 /** One offer must look different from none, however many lie farther out. */
-const shortest = { none: 2, some: 8 };
+const shortest = { none: 2, some: 6 };
 
 type RadiusChartProps = { offersWithinKm?: readonly number[]; radiusKm: number };
 
@@ -19,7 +19,7 @@ export function RadiusChart({ offersWithinKm = [], radiusKm }: RadiusChartProps)
       aria-hidden
       testID="radius-chart"
       pointerEvents="none"
-      className="-mb-3 flex-row items-end gap-0.5 px-2.5"
+      className="-mb-3 flex-row items-end gap-px px-3"
       style={{ height: tallest }}>
       {radii.map((km) => (
         <View

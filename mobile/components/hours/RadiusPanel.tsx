@@ -29,7 +29,7 @@ export function RadiusPanel({ radiusKm, onChange, chart }: RadiusPanelProps) {
   const distance = t('hours.km', { km: radiusKm });
 
   return (
-    <View className="rounded-card bg-accent-tint px-4 pb-3 pt-3">
+    <View className="rounded-card bg-accent-tint px-4 py-3">
       <View className="flex-row flex-wrap items-end gap-x-3">
         <View className="max-w-full">
           <Text variant="small" tone="muted">
@@ -45,16 +45,7 @@ export function RadiusPanel({ radiusKm, onChange, chart }: RadiusPanelProps) {
           </View>
         )}
       </View>
-      {chart && <RadiusChart offersWithinKm={chart.offersWithinKm} radiusKm={radiusKm} />}
-      <Slider
-        label={t('hours.canTravel')}
-        valueText={distance}
-        value={radiusKm}
-        min={minRadiusKm}
-        max={maxRadiusKm}
-        onChange={onChange}
-      />
-      <View className="flex-row items-center gap-2">
+      <View className="-mx-1 mt-1 flex-row items-end">
         <IconButton
           icon="minus"
           label={t('hours.nearer')}
@@ -62,9 +53,17 @@ export function RadiusPanel({ radiusKm, onChange, chart }: RadiusPanelProps) {
           disabled={radiusKm <= minRadiusKm}
           onPress={() => onChange(radiusKm - 1)}
         />
-        <Text variant="small" tone="muted" className="flex-1 text-center">
-          {t('hours.straightLine')}
-        </Text>
+        <View className="flex-1">
+          {chart && <RadiusChart offersWithinKm={chart.offersWithinKm} radiusKm={radiusKm} />}
+          <Slider
+            label={t('hours.canTravel')}
+            valueText={distance}
+            value={radiusKm}
+            min={minRadiusKm}
+            max={maxRadiusKm}
+            onChange={onChange}
+          />
+        </View>
         <IconButton
           icon="plus"
           label={t('hours.farther')}
@@ -73,6 +72,9 @@ export function RadiusPanel({ radiusKm, onChange, chart }: RadiusPanelProps) {
           onPress={() => onChange(radiusKm + 1)}
         />
       </View>
+      <Text variant="small" tone="muted" className="mt-1">
+        {t('hours.straightLine')}
+      </Text>
     </View>
   );
 }

@@ -49,7 +49,16 @@ export const OfferCard = memo(function OfferCard(props: OfferCardProps) {
           </Text>
           <Amount cents={offer.totalCents} variant="heading" tone={stale ? 'muted' : 'success'} />
         </View>
-        <Text tone={ink}>{format.dateAndHours(offer.startAt, offer.endAt)}</Text>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text tone={ink} className="max-w-full">
+            {format.dateAndHours(offer.startAt, offer.endAt)}
+          </Text>
+          {isNew && (
+            <Text variant="label" tone={stale ? 'muted' : 'accent'}>
+              {t('offers.new')}
+            </Text>
+          )}
+        </View>
         <Text variant="small" tone="muted">
           {t('offers.terms', {
             distance: format.distance(offer.distanceKm),
@@ -73,7 +82,6 @@ export const OfferCard = memo(function OfferCard(props: OfferCardProps) {
               })}
             />
           )}
-          {isNew && <Tag icon="star-four-points" tone="accent" label={t('offers.new')} />}
         </View>
       </Touchable>
       {gone && (

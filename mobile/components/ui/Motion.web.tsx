@@ -11,7 +11,7 @@ const fadeIn = (element: HTMLElement | null) => void element?.animate({ opacity:
 
 export function FadingIn({ active, children }: MotionProps) {
   return (
-    <div ref={active ? fadeIn : undefined} className="flex flex-col">
+    <div ref={active ? fadeIn : undefined} className="relative flex flex-col">
       {children}
     </div>
   );

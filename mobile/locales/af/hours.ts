@@ -33,7 +33,6 @@ export default {
   },
   filledRadius: 'Ons het jou afstand na {{km}} km verander. Stoor om die aanbiedinge te sien.',
   filledDay: 'Ons het {{day}} na {{times}} verander. Stoor om die aanbiedinge te sien.',
-  jobsStay: 'Werk wat jy aanvaar het, bly soos dit is.',
   leave: {
     question: 'Gaan uit sonder om te stoor?',
     message: 'Jou ure en afstand bly soos hulle was.',

@@ -30,7 +30,6 @@ export default {
   },
   filledRadius: 'We changed your distance to {{km}} km. Save to see the offers.',
   filledDay: 'We changed {{day}} to {{times}}. Save to see the offers.',
-  jobsStay: 'Jobs that you have accepted stay as they are.',
   leave: {
     question: 'Leave without saving?',
     message: 'Your hours and distance will stay as they were.',

@@ -33,7 +33,6 @@ export default {
   },
   filledRadius: 'Sitshintshe umgama wakho waba yi-{{km}} km. Gcina ukuze ubone amathuba.',
   filledDay: 'Sitshintshe {{day}} kwaba ngu-{{times}}. Gcina ukuze ubone amathuba.',
-  jobsStay: 'Imisebenzi osele uyamkele ihlala injalo.',
   leave: {
     question: 'Uphuma ungagcinanga?',
     message: 'Iiyure nomgama wakho ziya kuhlala njengoko bezinjalo.',

@@ -33,7 +33,6 @@ export default {
   },
   filledRadius: 'Sishintshe ibanga lakho laba ngu-{{km}} km. Londoloza ukuze ubone amathuba.',
   filledDay: 'Sishintshe {{day}} kwaba ngu-{{times}}. Londoloza ukuze ubone amathuba.',
-  jobsStay: 'Imisebenzi osuyamukele ihlala injalo.',
   leave: {
     question: 'Uphuma ungalondolozile?',
     message: 'Amahora nebanga lakho kuzohlala kunjengoba bekunjalo.',
