@@ -1,4 +1,3 @@
-import { normalisePhone } from '@dwj/core/rules/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Text } from '~/components/ui/Text';
 import { TextField } from '~/components/ui/TextField';
 import { useLanguageChoice } from '~/hooks/useLanguageChoice';
 import type { CodeSteps } from '~/hooks/useCodeSteps';
+import { usePhoneField } from '~/hooks/usePhoneField';
 import { languageNames } from '~/locales';
 import { LanguageSheet } from './LanguageSheet';
 
@@ -18,13 +18,7 @@ export function PhoneStep({ steps, typed, onType }: PhoneStepProps) {
   const { t } = useTranslation();
   const { language } = useLanguageChoice();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
-  const [invalid, setInvalid] = useState(false);
-
-  function submit() {
-    const phone = normalisePhone(typed);
-    setInvalid(!phone);
-    if (phone) steps.sendCode(phone);
-  }
+  const { field, submit } = usePhoneField(steps, typed, onType);
 
   return (
     <Screen
@@ -48,20 +42,10 @@ export function PhoneStep({ steps, typed, onType }: PhoneStepProps) {
         <Text tone="muted">{t('signIn.promise')}</Text>
       </View>
       <TextField
+        {...field}
         label={t('signIn.phone')}
-        prefix="+27"
         hint={t('signIn.phoneHint')}
-        error={invalid ? t('signIn.phoneInvalid') : (steps.lock ?? steps.failure)}
-        inputMode="tel"
         autoComplete="tel"
-        maxLength={40}
-        value={typed}
-        onChangeText={(text) => {
-          onType(text);
-          setInvalid(false);
-          steps.changeNumber();
-        }}
-        onSubmitEditing={submit}
       />
       <LanguageSheet open={choosingLanguage} onClose={() => setChoosingLanguage(false)} />
     </Screen>

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BankCard } from '~/components/bank/BankCard';
+import { BankSteps } from '~/components/bank/BankSteps';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Banner, Note } from '~/components/ui/Banner';
+import { QueryState } from '~/components/ui/QueryState';
+import { Screen } from '~/components/ui/Screen';
+import { useNotice } from '~/contexts/NoticeProvider';
+import { useBank } from '~/hooks/useBank';
+import { useMe } from '~/hooks/useMe';
+
+export default function BankRoute() {
+  const { t } = useTranslation();
+  const { announce } = useNotice();
+  const [changing, setChanging] = useState(false);
+  const { data: me } = useMe();
+  const { bank, calls } = useBank(() => {
+    setChanging(false);
+    announce({ message: t('joining.bank.saved'), tone: 'success' });
+  });
+  const title = t('joining.bank.title');
+  const saved = bank.data?.account;
+
+  if (me && saved !== undefined && (changing || !saved)) {
+    return (
+      <BankSteps
+        title={title}
+        onBack={saved ? () => setChanging(false) : undefined}
+        helper={me}
+        saved={saved}
+        calls={calls}>
+        <Note message={t(saved ? 'joining.bank.changeWarning' : 'joining.bank.why')} />
+      </BankSteps>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      onRefresh={bank.refetch}
+      footer={
+        saved && <ActionButton label={t('joining.bank.change')} onPress={() => setChanging(true)} />
+      }>
+      <QueryState query={bank}>
+        {({ account }) =>
+          account && (
+            <>
+              <Banner
+                tone={account.verified ? 'success' : 'warning'}
+                icon={account.verified ? 'check-decagram-outline' : 'timer-sand'}
+                message={t(account.verified ? 'joining.bank.verified' : 'joining.bank.unverified')}
+              />
+              <BankCard account={account} accountNumber={account.accountNumberMasked} />
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { BankAccount } from '@dwj/core/contract/bank';
+import type { Me } from '@dwj/core/contract/me';
+import { useTranslation } from 'react-i18next';
+import { CodeStep } from '~/components/sign-in/CodeStep';
+import { useBankSteps, type BankCalls } from '~/hooks/useBankSteps';
+import type { FormScreenProps } from '~/types/forms';
+import { BankCard } from './BankCard';
+import { BankForm } from './BankForm';
+
+type BankStepsProps = FormScreenProps & {
+  helper: Me;
+  saved: BankAccount | null;
+  calls: BankCalls;
+};
+
+/** The bank form, then the same details once more beside the code that confirms them. */
+export function BankSteps({ helper, saved, calls, forSomeoneElse, ...screen }: BankStepsProps) {
+  const { t } = useTranslation();
+  const { details, code, askForCode } = useBankSteps(helper.phone, calls);
+
+  if (details && code.sentTo) {
+    const words = {
+      title: t('joining.bank.confirmTitle'),
+      hint: forSomeoneElse ? t('joining.agent.codeHint') : undefined,
+      submit: t('joining.bank.confirm'),
+      change: t('joining.bank.correct'),
+    };
+    return (
+      <CodeStep steps={code} phone={code.sentTo} words={words}>
+        <BankCard account={details} accountNumber={details.accountNumber} />
+      </CodeStep>
+    );
+  }
+  return (
+    <BankForm
+      {...screen}
+      initial={details ?? saved ?? { holder: `${helper.firstName} ${helper.surname}` }}
+      onSubmit={askForCode}
+      busy={code.sending}
+      error={code.lock ?? code.failure}
+    />
+  );
+}
