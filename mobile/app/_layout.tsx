@@ -1,8 +1,9 @@
 import '../global.css';
-import { Stack } from 'expo-router';
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/ui/ActionButton';
 import { AppFrame } from '~/components/ui/AppFrame';
+import { EmptyState } from '~/components/ui/EmptyState';
 import { QueryState } from '~/components/ui/QueryState';
 import { Screen } from '~/components/ui/Screen';
 import { stackOptions } from '~/constants/navigation';
@@ -16,6 +17,21 @@ export default function RootLayout() {
       <SignInProvider>
         <RoutesForRole />
       </SignInProvider>
+    </AppFrame>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  return (
+    <AppFrame>
+      <Screen>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('common.unknownFault')}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      </Screen>
     </AppFrame>
   );
 }

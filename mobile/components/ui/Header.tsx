@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { useConnection } from '~/hooks/useConnection';
 import { IconButton } from './ActionButton';
 import { Icon } from './Icon';
@@ -40,9 +40,24 @@ export function Header({ title, onBack = goBack, headerAction }: HeaderProps) {
           </>
         )}
       </Text>
+      {Platform.OS === 'android' && onBack && onBack !== goBack && <BackKey onBack={onBack} />}
       {headerAction ?? (title === undefined && <ConnectionSign />)}
     </View>
   );
+}
+
+/** Android's back key does what the arrow does, or it would skip the steps within a screen. */
+function BackKey({ onBack }: { onBack: () => void }) {
+  useFocusEffect(
+    useCallback(() => {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack])
+  );
+  return null;
 }
 
 function ConnectionSign() {

@@ -20,7 +20,6 @@ export function SheetSurface({ onClose, children }: SheetSurfaceProps) {
         return false;
       }}
       containerStyle={{
-        maxHeight: '90%',
         backgroundColor: palette.page,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,

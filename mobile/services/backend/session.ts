@@ -24,6 +24,7 @@ export const signedInRole = (): Role | null => session.get()?.credentials.role ?
 export const signedOut = () => new RequestFailure('signed_out', 401);
 
 async function open(credentials: Credentials) {
+  session.get()?.stopSaving();
   openUserStorage();
   session.set({ credentials, known: knownAnswers(), stopSaving: await restoreCache() });
 }
