@@ -38,6 +38,8 @@ export function takeFrames(socket: WebSocket, { store, onFault }: Taker) {
   let waitingOrRefused = 0;
 
   async function answer(frame: RawData) {
+    // The app sends again whatever got no answer.
+    if (socket.readyState !== socket.OPEN) return;
     const sent = readJson(frame);
     try {
       const { data, error } = sendFrame.safeParse(sent);
