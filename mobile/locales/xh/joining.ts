@@ -1,4 +1,191 @@
 import type english from '../en/joining';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  next: 'Okulandelayo',
+  checkTheForm: 'Kukho into eshiyekileyo okanye engalunganga. Jonga amagama abomvu.',
+  profile: {
+    title: 'Iprofayile yakho',
+    signedInAs: 'Ujoyina ngo-{{phone}}. Yinombolo engeyiyo? Phuma.',
+    firstName: 'Igama',
+    surname: 'Ifani',
+    asOnId: 'Bhala igama nefani njengoko zinjalo kwisazisi.',
+    skillsLabel: 'Izakhono',
+    skills: {
+      cleaning: 'Ukucoca',
+      laundry: 'Ukuhlamba impahla',
+      ironing: 'Uku-ayina',
+      childcare: 'Ukugcina abantwana',
+      gardening: 'Igadi',
+      cooking: 'Ukupheka',
+    },
+    invalid: {
+      firstName: 'Faka igama, ngoonobumba.',
+      surname: 'Faka ifani, ngoonobumba.',
+      skills: 'Khetha nokuba sisakhono esinye.',
+    },
+    saved: 'Iprofayile yakho igciniwe.',
+  },
+  photo: {
+    cameraDenied:
+      'Le app ayivumelekanga ukusebenzisa ikhamera. Yivumele kwiisetingi zefowuni yakho.',
+    openSettings: 'Vula iisetingi',
+    notAPhoto: 'Leyo asiyofoto, okanye yonakele. Zama enye.',
+    tooBig: 'Loo foto inkulu kakhulu. Sebenzisa engaphantsi kwe-5 MB nee-megapixel ezingama-25.',
+  },
+  id: {
+    title: 'Ukuhlolwa kwesazisi',
+    yours: {
+      why: 'Sihlola isazisi sakho kube kanye. Ngabasebenzi bethu kuphela ababona ezi foto. Iintsapho aziziboni.',
+      consent:
+        'Ndiyavuma ukuba nigcine iifoto zesazisi sam ne-selfie ukuze nihlole ukuba ndingubani.',
+    },
+    hers: {
+      why: 'Xelela umncedisi: sihlola isazisi kube kanye. Ngabasebenzi bethu kuphela ababona ezi foto.',
+      consent: 'Umncedisi uyavuma ukuba sigcine iifoto zesazisi ne-selfie kolu hlolo.',
+    },
+    typeLabel: 'Uhlobo lwesazisi',
+    types: {
+      Book: 'Incwadi eluhlaza',
+      Card: 'Ikhadi le-Smart ID',
+    },
+    photos: {
+      idBook: 'Incwadi yesazisi',
+      idFront: 'Umphambili wekhadi',
+      idBack: 'Umva wekhadi',
+      selfie: 'I-selfie',
+    },
+    advice: {
+      idBook: 'Yivule kwiphepha elinefoto.',
+      idFront: 'Bonisa zone iikona, ekukhanyeni okuhle.',
+      idBack: 'Guqula ikhadi. Amagama kufuneka acace.',
+      selfie: 'Ubuso obunye, kufutshane. Ngaphandle komnqwazi neendondo zelanga.',
+    },
+    take: 'Thatha ifoto',
+    retake: 'Thatha kwakhona',
+    faces: {
+      checking: 'Sikhangela ubuso.',
+      oneFace: 'Sifumene ubuso obunye.',
+      noFace: 'Asibuboni ubuso. Sondela, fumana ukukhanya okungakumbi, uphinde uthathe i-selfie.',
+      manyFaces: 'Sibona ubuso obungaphezu kobunye. Phinda uthathe i-selfie kungekho mntu wumbi.',
+      failed: 'Ukuhlolwa kobuso akusebenzanga. Iifoto zakho zigciniwe.',
+    },
+    needed: {
+      consent: 'Phawula ibhokisi ukuze uvume.',
+      idType: 'Khetha uhlobo lwesazisi.',
+      photos: 'Thatha zonke iifoto.',
+      wait: 'Linda ukuhlolwa kobuso.',
+      oneFace: 'I-selfie kufuneka iphumelele ukuhlolwa kobuso.',
+    },
+    send: 'Thumela iifoto',
+    sending: 'Iyathumela: {{percent}}%',
+    rejected: 'Isazisi asivunywanga',
+    reasons: {
+      id_unreadable: 'Asikwazanga ukufunda isazisi efotweni.',
+      id_not_accepted: 'Samkela kuphela incwadi eluhlaza okanye ikhadi le-Smart ID.',
+      selfie_unclear: 'I-selfie ibingacacanga.',
+      face_differs: 'I-selfie ayifani nefoto ekwisazisi.',
+      name_differs: 'Igama elikwiprofayile alifani nelikwisazisi.',
+      other: 'Bekukho ingxaki ngeefoto.',
+    },
+    triesLeft: 'Iinzame eziseleyo: {{tries}}',
+    editName: 'Tshintsha igama lam',
+    outcomes: {
+      Pending: {
+        title: 'Sihlola isazisi sakho',
+        message: 'Iifoto zakho zikubasebenzi bethu. Amathuba aqala sakuba sivunyiwe isazisi sakho.',
+      },
+      Approved: {
+        title: 'Isazisi sakho sivunyiwe',
+        message: 'Ngoku ungafumana amathuba akufuphi nawe.',
+      },
+      Rejected: {
+        title: 'Akusekho zinzame ziseleyo',
+        message: 'Iqela lenkxaso lingakunceda, kwaye lingakuvumela uzame kwakhona.',
+      },
+    },
+    askSupport: 'Qhagamshelana nenkxaso',
+    setHours: 'Seta iiyure zam',
+    seeOffers: 'Yiya kumathuba',
+  },
+  bank: {
+    title: 'Iinkcukacha zebhanki',
+    why: 'Sifaka imali yakho kule akhawunti ngooLwezihlanu.',
+    changeWarning:
+      'Emva kotshintsho, iintlawulo zilinda abasebenzi bethu bahlole iakhawunti entsha.',
+    fields: {
+      bank: 'Ibhanki',
+      holder: 'Umnini weakhawunti',
+      accountNumber: 'Inombolo yeakhawunti',
+      branchCode: 'Ikhowudi yesebe',
+      accountType: 'Uhlobo lweakhawunti',
+    },
+    invalid: {
+      bank: 'Faka igama lebhanki.',
+      holder: 'Faka igama elikwiakhawunti, ngoonobumba.',
+      accountNumber: 'Faka amanani ama-6 ukuya kwali-11. Asiyonombolo inde esekhadini.',
+      branchCode: 'Faka amanani ama-6 ekhowudi yesebe.',
+    },
+    types: {
+      Savings: 'Eyokonga',
+      Cheque: 'Eyetsheki',
+    },
+    choose: 'Khetha ibhanki',
+    chooseFirst: 'Khetha ibhanki kuluhlu.',
+    other: 'Enye ibhanki',
+    otherName: 'Igama lebhanki',
+    notCardNumber: 'Hayi inombolo ende esekhadini.',
+    confirmTitle: 'Jonga uqinisekise',
+    confirm: 'Gcina iinkcukacha zebhanki',
+    correct: 'Lungisa iinkcukacha',
+    change: 'Tshintsha iinkcukacha zebhanki',
+    saved: 'Iinkcukacha zakho zebhanki zigciniwe.',
+    verified: 'Le akhawunti ihloliwe. Iintlawulo ziya kuyo.',
+    unverified:
+      'Abasebenzi bethu bahlola le akhawunti. Imali yakho ilinda ikhuselekile kude kube lelo xesha.',
+  },
+  agent: {
+    title: 'Bhalisa umncedisi',
+    phone: 'Inombolo yeselfowuni yomncedisi',
+    phoneHint:
+      'Siza kuthumela ikhowudi kwifowuni yomncedisi. Nayiphi na ifowuni efumana i-SMS ilungile.',
+    codeTitle: 'Faka ikhowudi yomncedisi',
+    codeHint: 'Ukuba umncedisi uyavuma, cela ikhowudi ekwi-SMS.',
+    start: 'Qala ukubhalisa',
+    unfinished: 'Okungagqitywanga',
+    later: 'Kamva',
+    progress: 'Inyathelo {{step}} kwayi-{{steps}} lika-{{phone}}',
+    steps: {
+      profile: 'Iprofayile',
+      id: 'Ukuhlolwa kwesazisi',
+      hours: 'Iiyure nomgama',
+      bank: 'Iinkcukacha zebhanki',
+      finish: 'Jonga ugqibe',
+    },
+    idSent: 'Iifoto zesazisi zikubasebenzi bethu.',
+    hoursSummary: 'Iintsuku ngeveki: {{days}}. Ukuya kwi-{{km}} km.',
+    skipBank: 'Tsiba: ayikabikho iakhawunti yebhanki',
+    keepBank: 'Shiya iinkcukacha ezigciniweyo',
+    noBank: 'Ayikabikho. Iintlawulo zilinda umncedisi ayifake.',
+    afterFinish: 'Wakugqiba, ngumncedisi kuphela onokuvula le akhawunti.',
+    finish: 'Gqiba ukubhalisa',
+    finished: 'Ubhalisiwe. Umncedisi ngoku angangena ngaloo nombolo.',
+  },
+  refusals: {
+    home_needed: 'Seta ikhaya nge-GPS, okanye ukhangele indawo.',
+    home_moved_too_often:
+      'Ikhaya lingatshintshwa kahlanu ngosuku. Zama kwakhona emva kwe-{{wait}}.',
+    photo_not_image: 'Loo fayile asiyofoto. Zama enye.',
+    photo_cut_short: 'Ifoto yonakele. Yithathe kwakhona.',
+    photo_too_large: 'Ifoto inkulu kakhulu. Yithathe kwakhona.',
+    too_many_photos: 'Iifoto ezininzi kakhulu ngosuku. Zama kwakhona emva kwe-{{wait}}.',
+    profile_needed: 'Gcina iprofayile kuqala.',
+    id_check_waiting: 'Sele sinazo iifoto zesazisi, kwaye siyazihlola.',
+    id_already_approved: 'Esi sazisi sele sivunyiwe.',
+    id_tries_used: 'Akusekho zinzame ziseleyo. Qhagamshelana nenkxaso.',
+    id_needed: 'Thumela iifoto zesazisi ne-selfie kuqala.',
+    number_taken: 'Le nombolo sele inayo iakhawunti. Umncedisi angangena ngayo.',
+    registration_closed:
+      'Olu bhaliso luvaliwe. Ukuba alugqitywanga, qala kwakhona ngenombolo yomncedisi.',
+  },
+} satisfies Words<typeof english>;

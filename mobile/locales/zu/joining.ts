@@ -1,4 +1,192 @@
 import type english from '../en/joining';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  next: 'Okulandelayo',
+  checkTheForm: 'Kukhona okushodayo noma okungalungile. Bheka amagama abomvu.',
+  profile: {
+    title: 'Iphrofayela yakho',
+    signedInAs: 'Ujoyina ngo-{{phone}}. Inombolo engalungile? Phuma.',
+    firstName: 'Igama',
+    surname: 'Isibongo',
+    asOnId: 'Bhala igama nesibongo njengoba kunjalo kumazisi.',
+    skillsLabel: 'Amakhono',
+    skills: {
+      cleaning: 'Ukuhlanza',
+      laundry: 'Ukuwasha',
+      ironing: 'Uku-ayina',
+      childcare: 'Ukunakekela izingane',
+      gardening: 'Ingadi',
+      cooking: 'Ukupheka',
+    },
+    invalid: {
+      firstName: 'Faka igama, ngezinhlamvu.',
+      surname: 'Faka isibongo, ngezinhlamvu.',
+      skills: 'Khetha okungenani ikhono elilodwa.',
+    },
+    saved: 'Iphrofayela yakho ilondoloziwe.',
+  },
+  photo: {
+    cameraDenied:
+      'Le app ayivunyelwe ukusebenzisa ikhamera. Yivumele ezilungiselelweni zefoni yakho.',
+    openSettings: 'Vula izilungiselelo',
+    notAPhoto: 'Leso akusona isithombe, noma sonakele. Zama esinye.',
+    tooBig:
+      'Leso sithombe sikhulu kakhulu. Sebenzisa esingaphansi kuka-5 MB nama-megapixel angu-25.',
+  },
+  id: {
+    title: 'Ukuhlolwa kukamazisi',
+    yours: {
+      why: 'Sihlola umazisi wakho kanye. Abasebenzi bethu kuphela ababona lezi zithombe. Imindeni ayiziboni.',
+      consent:
+        'Ngiyavuma ukuthi nigcine izithombe zikamazisi wami ne-selfie ukuze nihlole ukuthi ngingubani.',
+    },
+    hers: {
+      why: 'Tshela umsizi: sihlola umazisi kanye. Abasebenzi bethu kuphela ababona lezi zithombe.',
+      consent: 'Umsizi uyavuma ukuthi sigcine izithombe zikamazisi ne-selfie kulokhu kuhlola.',
+    },
+    typeLabel: 'Uhlobo lukamazisi',
+    types: {
+      Book: 'Ibhuku eliluhlaza',
+      Card: 'Ikhadi le-Smart ID',
+    },
+    photos: {
+      idBook: 'Ibhuku likamazisi',
+      idFront: 'Ingaphambili lekhadi',
+      idBack: 'Ingemuva lekhadi',
+      selfie: 'I-selfie',
+    },
+    advice: {
+      idBook: 'Livule ekhasini elinesithombe.',
+      idFront: 'Veza wonke amakhona amane, ekukhanyeni okuhle.',
+      idBack: 'Phendula ikhadi. Amagama kumele acace.',
+      selfie: 'Ubuso obubodwa, eduze. Ngaphandle kwesigqoko nezibuko zelanga.',
+    },
+    take: 'Thatha isithombe',
+    retake: 'Thatha futhi',
+    faces: {
+      checking: 'Sifuna ubuso.',
+      oneFace: 'Sithole ubuso obubodwa.',
+      noFace: 'Asibuboni ubuso. Sondela, thola ukukhanya okwengeziwe, uphinde uthathe i-selfie.',
+      manyFaces:
+        'Sibona ubuso obungaphezu kobubodwa. Phinda uthathe i-selfie kungekho omunye umuntu.',
+      failed: 'Ukuhlolwa kobuso akusebenzanga. Izithombe zakho zigciniwe.',
+    },
+    needed: {
+      consent: 'Thikha ibhokisi ukuze uvume.',
+      idType: 'Khetha uhlobo lukamazisi.',
+      photos: 'Thatha zonke izithombe.',
+      wait: 'Linda ukuhlolwa kobuso.',
+      oneFace: 'I-selfie kumele iphumelele ukuhlolwa kobuso.',
+    },
+    send: 'Thumela izithombe',
+    sending: 'Kuyathunyelwa: {{percent}}%',
+    rejected: 'Umazisi awuvunywanga',
+    reasons: {
+      id_unreadable: 'Asikwazanga ukufunda umazisi esithombeni.',
+      id_not_accepted: 'Samukela kuphela ibhuku eliluhlaza noma ikhadi le-Smart ID.',
+      selfie_unclear: 'I-selfie ibingacacile.',
+      face_differs: 'I-selfie ayifani nesithombe esikumazisi.',
+      name_differs: 'Igama elikuphrofayela alifani nelikumazisi.',
+      other: 'Kube nenkinga ngezithombe.',
+    },
+    triesLeft: 'Imizamo esele: {{tries}}',
+    editName: 'Shintsha igama lami',
+    outcomes: {
+      Pending: {
+        title: 'Sihlola umazisi wakho',
+        message:
+          'Izithombe zakho zikubasebenzi bethu. Amathuba aqala uma umazisi wakho usuvunyiwe.',
+      },
+      Approved: {
+        title: 'Umazisi wakho uvunyiwe',
+        message: 'Manje usungathola amathuba aseduze nawe.',
+      },
+      Rejected: {
+        title: 'Ayisekho imizamo esele',
+        message: 'Ithimba losizo lingakusiza, futhi lingakunika omunye umzamo.',
+      },
+    },
+    askSupport: 'Thinta ithimba losizo',
+    setHours: 'Setha amahora ami',
+    seeOffers: 'Iya emathubeni',
+  },
+  bank: {
+    title: 'Imininingwane yasebhange',
+    why: 'Sifaka imali yakho kule akhawunti ngoLwezihlanu.',
+    changeWarning:
+      'Ngemva koshintsho, izinkokhelo zilinda abasebenzi bethu bahlole i-akhawunti entsha.',
+    fields: {
+      bank: 'Ibhange',
+      holder: 'Umnikazi we-akhawunti',
+      accountNumber: 'Inombolo ye-akhawunti',
+      branchCode: 'Ikhodi yegatsha',
+      accountType: 'Uhlobo lwe-akhawunti',
+    },
+    invalid: {
+      bank: 'Faka igama lebhange.',
+      holder: 'Faka igama elikwi-akhawunti, ngezinhlamvu.',
+      accountNumber: 'Faka izinombolo ezingu-6 kuya kwezingu-11. Akuyona inombolo ende esekhadini.',
+      branchCode: 'Faka izinombolo ezingu-6 zekhodi yegatsha.',
+    },
+    types: {
+      Savings: 'Eyokonga',
+      Cheque: 'Eyesheke',
+    },
+    choose: 'Khetha ibhange',
+    chooseFirst: 'Khetha ibhange ohlwini.',
+    other: 'Elinye ibhange',
+    otherName: 'Igama lebhange',
+    notCardNumber: 'Hhayi inombolo ende esekhadini.',
+    confirmTitle: 'Hlola uqinisekise',
+    confirm: 'Londoloza imininingwane yasebhange',
+    correct: 'Lungisa imininingwane',
+    change: 'Shintsha imininingwane yasebhange',
+    saved: 'Imininingwane yakho yasebhange ilondoloziwe.',
+    verified: 'Le akhawunti ihloliwe. Izinkokhelo ziya kuyo.',
+    unverified:
+      'Abasebenzi bethu bahlola le akhawunti. Imali yakho ilinda iphephile kuze kube yileso sikhathi.',
+  },
+  agent: {
+    title: 'Bhalisa umsizi',
+    phone: 'Inombolo yeselula yomsizi',
+    phoneHint: 'Sizothumela ikhodi efonini yomsizi. Noma iyiphi ifoni ethola i-SMS ilungile.',
+    codeTitle: 'Faka ikhodi yomsizi',
+    codeHint: 'Uma umsizi evuma, cela ikhodi eku-SMS.',
+    start: 'Qala ukubhalisa',
+    unfinished: 'Okungaqediwe',
+    later: 'Kamuva',
+    progress: 'Isinyathelo {{step}} kwezingu-{{steps}} sika-{{phone}}',
+    steps: {
+      profile: 'Iphrofayela',
+      id: 'Ukuhlolwa kukamazisi',
+      hours: 'Amahora nebanga',
+      bank: 'Imininingwane yasebhange',
+      finish: 'Hlola uqedele',
+    },
+    idSent: 'Izithombe zikamazisi zikubasebenzi bethu.',
+    hoursSummary: 'Izinsuku ngesonto: {{days}}. Kuze kufike ku-{{km}} km.',
+    skipBank: 'Yeqa: ayikabi khona i-akhawunti yasebhange',
+    keepBank: 'Gcina imininingwane elondoloziwe',
+    noBank: 'Ayikabi khona. Izinkokhelo zilinda umsizi ayifake.',
+    afterFinish: 'Uma usuqedile, umsizi kuphela ongavula le akhawunti.',
+    finish: 'Qeda ukubhalisa',
+    finished: 'Ubhalisiwe. Umsizi usengangena ngaleyo nombolo.',
+  },
+  refusals: {
+    home_needed: 'Setha ikhaya nge-GPS, noma ufune indawo.',
+    home_moved_too_often: 'Ikhaya lingashintshwa kahlanu ngosuku. Zama futhi emva kuka-{{wait}}.',
+    photo_not_image: 'Lelo fayela akusona isithombe. Zama elinye.',
+    photo_cut_short: 'Isithombe sonakele. Sithathe futhi.',
+    photo_too_large: 'Isithombe sikhulu kakhulu. Sithathe futhi.',
+    too_many_photos: 'Izithombe eziningi kakhulu ngosuku. Zama futhi emva kuka-{{wait}}.',
+    profile_needed: 'Londoloza iphrofayela kuqala.',
+    id_check_waiting: 'Sesinazo izithombe zikamazisi, futhi siyazihlola.',
+    id_already_approved: 'Lo mazisi usuvunyiwe.',
+    id_tries_used: 'Ayisekho imizamo esele. Thinta ithimba losizo.',
+    id_needed: 'Thumela izithombe zikamazisi ne-selfie kuqala.',
+    number_taken: 'Le nombolo isinayo i-akhawunti. Umsizi angangena ngayo.',
+    registration_closed:
+      'Lokhu kubhalisa kuvaliwe. Uma kungaqediwe, qala futhi ngenombolo yomsizi.',
+  },
+} satisfies Words<typeof english>;
