@@ -1,18 +1,29 @@
 import type { DeskPart } from './declare';
+import { agentPart } from './pages/agents';
+import { bankPart } from './pages/bank-accounts';
+import { findHelperPart } from './pages/find-helper';
+import { idCheckPart } from './pages/id-checks';
 import { jobsPart } from './pages/jobs';
 import { logPart } from './pages/log';
+import { wagePart } from './pages/minimum-wage';
+import { offerPart } from './pages/offers';
 import { payoutsPart } from './pages/payouts';
 import { reportsPart } from './pages/reports';
 import { supportPart } from './pages/support';
 import { walletPart } from './pages/wallet';
 
 /** In the order of the menu, the queues and the sections of a helper's page. */
-// prettier-ignore
 export const parts: DeskPart[] = [
   reportsPart,
   supportPart,
+  findHelperPart,
+  idCheckPart,
+  bankPart,
+  offerPart,
   jobsPart,
   walletPart,
   payoutsPart,
+  agentPart,
+  wagePart,
   logPart,
 ];

@@ -2,7 +2,6 @@ import { idParams } from '@dwj/core/contract/fields';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { sendFile } from '../http/serve';
-import { sendAlertSms } from '../modules/alerts/send-sms';
 import { readPhoto } from '../modules/photos/queries';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -64,7 +63,6 @@ export const serveDesk = (services: Services) => async (desk: FastifyInstance) =
       if (!action) throw new Refusal('not_found');
       const outcome = await runAction(visitOf(request), action, request.body);
       if (outcome.failure) return show(page, reply, outcome.failure);
-      if (outcome.log.helperId) await sendAlertSms(services, outcome.log.helperId);
       if (outcome.file) {
         reply.header('content-disposition', `attachment; filename="${outcome.file.name}"`);
         return sendFile(reply, outcome.file);

@@ -3,6 +3,7 @@ import { forgetOldAllowances } from '../limits/allowance';
 import type { Sweep } from '../sweeps';
 import { alertRoutes } from './alerts/routes';
 import { sendAlertSms } from './alerts/send-sms';
+import { bankRoutes } from './bank/routes';
 import { householdChatRoutes } from './chat/household-routes';
 import { chatRoutes } from './chat/routes';
 import { purgeDeletedAccounts } from './deletion/purge';
@@ -16,17 +17,22 @@ import { expireOffers } from './offers/expire-offers';
 import { householdOfferRoutes } from './offers/routes';
 import { dropUnusedPhotos } from './photos/queries';
 import { photoRoutes } from './photos/routes';
+import { registrationRoutes } from './registration/routes';
 import { reportRoutes } from './reports/routes';
 import { forgetOldCodes } from './sign-in/codes';
 import { signInRoutes } from './sign-in/routes';
 import { forgetOldSessions } from './sign-in/sessions';
 import { supportRoutes } from './support/routes';
+import { verificationRoutes } from './verification/routes';
 import { walletRoutes } from './wallet/routes';
 
 export const routes: Routes[] = [
   signInRoutes,
   helperRoutes,
   photoRoutes,
+  verificationRoutes,
+  bankRoutes,
+  registrationRoutes,
   householdOfferRoutes,
   matchingRoutes,
   liveRoutes,

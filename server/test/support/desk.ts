@@ -1,5 +1,4 @@
 import { standInStaff } from '@dwj/core/contract/stand-in';
-import { expect } from 'vitest';
 
 const entities = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"' };
 const unescape = (html) => html.replace(/&(amp|lt|gt|quot);/g, (entity) => entities[entity]);
@@ -62,7 +61,7 @@ export function deskBrowser(origin) {
         hidden._action === action &&
         Object.keys(typed).every((name) => !(name in hidden) || hidden[name] === `${typed[name]}`)
     );
-    expect(form, `a "${action}" form on: ${page.text}`).toBeDefined();
+    if (!form) throw new Error(`No "${action}" form is on this page: ${page.text}`);
     return send(page.path, { ...form, ...typed });
   }
 

@@ -26,6 +26,7 @@ export const staffRefusals = {
     409,
     'She changed her name after this page opened. Check it against the ID again.',
   ],
+  wage_in_force: [409, 'That rate has taken effect. It can be corrected, but not removed.'],
   id_tries_remain: [409, 'She still has a try left.'],
   bank_changed: [409, 'She changed her bank details after this page opened. Check the new ones.'],
 } as const;

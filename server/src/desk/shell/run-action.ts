@@ -6,7 +6,7 @@ import { toLogColumns, writeLog } from '../staff/audit-log';
 import { auditLog } from '../staff/tables';
 import { plainMessages, toFailure, type Failure, type Typed } from './failure';
 
-type Result = { failure: Failure } | ({ failure?: undefined } & Outcome);
+type Result = { failure: Failure } | ({ failure?: undefined } & Omit<Outcome, 'log'>);
 
 export async function runAction(visit: Visit, action: Action, typed: Typed): Promise<Result> {
   const { data: input, error } = action.input.safeParse(typed, { error: plainMessages });
@@ -18,8 +18,7 @@ export async function runAction(visit: Visit, action: Action, typed: Typed): Pro
       // Written first, so that the second click of two waits here and then finds it.
       const entry = { at: visit.now, staffId: visit.staff.id, action: action.name, formId };
       const entryId = await writeLog(db, entry);
-      if (!entryId)
-        return { log: {}, notice: 'That form was already sent, so nothing more was done.' };
+      if (!entryId) return { notice: 'That form was already sent, so nothing more was done.' };
 
       const services = { ...visit.services, db };
       const outcome = await action.run({ ...visit, db, services }, input);

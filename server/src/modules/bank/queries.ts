@@ -4,10 +4,10 @@ import { maskAccountNumber } from '@dwj/core/rules/banks';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import type { Services } from '../../services';
-import { encryptAccountNumber } from './account-number';
+import { decryptAccountNumber, encryptAccountNumber } from './account-number';
 import { bankAccounts } from './tables';
 
-export async function findBankRow(db: Database, helperId: string) {
+async function findBankRow(db: Database, helperId: string) {
   const [row] = await db.select().from(bankAccounts).where(eq(bankAccounts.helperId, helperId));
   return row;
 }
@@ -18,6 +18,12 @@ export async function readBankAccount(db: Database, helperId: string): Promise<B
   const { bank, holder, lastFour, branchCode, accountType, verified } = row;
   const accountNumberMasked = maskAccountNumber(lastFour);
   return { bank, holder, accountNumberMasked, branchCode, accountType, verified };
+}
+
+/** With the whole number, which only staff may see. */
+export async function findBankDetails({ db, secret }: Services, helperId: string) {
+  const row = await findBankRow(db, helperId);
+  return row && { ...row, accountNumber: decryptAccountNumber(secret, row.encryptedNumber) };
 }
 
 export async function writeBankAccount(

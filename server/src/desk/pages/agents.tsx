@@ -1,0 +1,75 @@
+import { idParams, personName, phone } from '@dwj/core/contract/fields';
+import { formatPhone } from '@dwj/core/rules/phone';
+import { count, desc, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { addAgent } from '../../modules/agents/add-agent';
+import { agents } from '../../modules/agents/tables';
+import { helpers } from '../../modules/helpers/tables';
+import { revokeAgent } from '../../modules/registration/revoke-agent';
+import { action, page, type DeskPart } from '../declare';
+import { formatDay, Section, Table } from '../ui/content';
+import { Field, Form } from '../ui/forms';
+
+const add = action({
+  name: 'add-agent',
+  input: z.object({ name: personName, phone }),
+  run: async ({ db, now }, agent) => ({
+    log: { agentId: await addAgent(db, agent, now) },
+    notice: `${agent.name} can now sign in to the app as an agent.`,
+  }),
+});
+
+const revoke = action({
+  name: 'revoke-agent',
+  input: idParams,
+  async run({ db, now }, { id }) {
+    await revokeAgent(db, id, now);
+    return { log: { agentId: id }, notice: 'The agent is revoked and signed out.' };
+  },
+});
+
+const agentsPage = page({
+  path: '/agents',
+  title: 'Field agents',
+  menu: 'Agents',
+  async render({ db }) {
+    const rows = await db
+      .select({ agent: agents, registered: count(helpers.id) })
+      .from(agents)
+      .leftJoin(helpers, eq(helpers.registeredByAgentId, agents.id))
+      .groupBy(agents.id)
+      .orderBy(desc(agents.revokedAt), agents.name);
+    return (
+      <>
+        <Table
+          rows={rows}
+          empty="There are no agents yet."
+          columns={{
+            Name: ({ agent }) => agent.name,
+            Cellphone: ({ agent }) => formatPhone(agent.phone),
+            'Helpers registered': ({ registered }) => registered,
+            Access: ({ agent: { id, name, revokedAt } }) =>
+              revokedAt ? (
+                `Revoked on ${formatDay(revokedAt)}`
+              ) : (
+                <Form action={revoke} submit={`Revoke ${name}`} hidden={{ id }} tone="danger" />
+              ),
+          }}
+        />
+        <Section title="Add an agent">
+          <Form action={add} submit="Add agent">
+            <Field name="name" label="Name" />
+            <Field
+              name="phone"
+              label="Cellphone number"
+              type="tel"
+              hint="The agent signs in with it, and can then only register helpers."
+            />
+          </Form>
+        </Section>
+      </>
+    );
+  },
+});
+
+export const agentPart: DeskPart = { pages: [agentsPage], actions: [add, revoke] };
