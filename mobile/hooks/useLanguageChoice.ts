@@ -1,20 +1,40 @@
 import { languages, meEndpoints, type Language } from '@dwj/core/contract/me';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useSignedIn } from '~/contexts/SignInProvider';
 import { callEndpoint } from '~/services/backend/client';
 import { switchLanguage } from '~/services/device/language';
+import { useConnection } from './useConnection';
 import { meQuery } from './useMe';
+import { useStored } from './useStored';
 import { useWrite } from './useWrite';
+
+const useUnsavedLanguage = () => useStored('unsaved-language', z.enum(languages));
 
 function useSaveLanguage() {
   const queryClient = useQueryClient();
+  const [, keepUnsaved] = useUnsavedLanguage();
   return useWrite({
     send: (language: Language) => callEndpoint(meEndpoints.saveLanguage, { body: { language } }),
-    onSuccess: (me) => queryClient.setQueryData(meQuery.queryKey, me),
+    onSuccess(me) {
+      queryClient.setQueryData(meQuery.queryKey, me);
+      return keepUnsaved(null);
+    },
+    onError: (_, language) => keepUnsaved(language),
     quiet: true,
   });
+}
+
+/** Sends on a choice that she made without signal, so that her SMS messages follow it too. */
+export function useSavingLanguageLater() {
+  const [unsaved] = useUnsavedLanguage();
+  const { online } = useConnection();
+  const save = useEffectEvent(useSaveLanguage().run);
+  useEffect(() => {
+    if (unsaved && online) save(unsaved);
+  }, [unsaved, online]);
 }
 
 /** The app's language. It changes offline too; her account learns of it when it can be reached. */

@@ -9,8 +9,9 @@ import { View } from 'react-native';
 import { AttachedPhoto } from '~/components/chat/AttachedPhoto';
 import { PhotoProblemBanner } from '~/components/photos/PhotoProblemBanner';
 import { Chip } from '~/components/ui/Chip';
+import { ChipGroup } from '~/components/ui/ChipGroup';
 import { Text } from '~/components/ui/Text';
-import { FieldError, TextField } from '~/components/ui/TextField';
+import { TextField } from '~/components/ui/TextField';
 import type { ReportInProgress } from '~/hooks/useReportDraft';
 import { EmergencyPanel } from './EmergencyPanel';
 
@@ -26,25 +27,15 @@ export function ReportFields({ report }: { report: ReportInProgress }) {
   const lengthWords = t('reports.length', { ...limits, typed: draft.text.trim().length });
   return (
     <>
-      <View className="gap-1">
-        <Text variant="label">{t('reports.category')}</Text>
-        <View
-          role="radiogroup"
-          aria-label={t('reports.category')}
-          className="flex-row flex-wrap gap-x-2">
-          {reportCategories.map((category) => (
-            <Chip
-              key={category}
-              role="radio"
-              label={t(`reports.categories.${category}`)}
-              selected={category === draft.category}
-              disabled={busy}
-              onPress={() => edit({ category })}
-            />
-          ))}
-        </View>
-        {isWrong('category') && <FieldError message={t('reports.chooseCategory')} />}
-      </View>
+      <ChipGroup
+        label={t('reports.category')}
+        values={reportCategories}
+        labelOf={(category) => t(`reports.categories.${category}`)}
+        chosen={draft.category}
+        disabled={busy}
+        error={isWrong('category') ? t('reports.chooseCategory') : undefined}
+        onPress={(category) => edit({ category })}
+      />
 
       {draft.category === 'safety' && <EmergencyPanel />}
 
