@@ -39,7 +39,7 @@ export function Composer({ thread, jobId }: { thread: OpenThread; jobId?: string
           value={text}
           readOnly={uploading}
           onChangeText={composer.setText}
-          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-card border border-outline px-3 py-3 font-regular text-base text-ink"
+          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-card border border-outline px-3 py-3 font-regular text-base text-ink web:outline-accent-ink"
         />
         <IconButton
           icon="send"

@@ -1,27 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { ThreadScreen } from '~/components/chat/ThreadScreen';
-import { Note } from '~/components/ui/Banner';
-import { useSupportHours } from '~/hooks/useSupport';
-import { supportThreadId, useThread } from '~/hooks/useThread';
+import { SupportChat } from '~/components/support/SupportChat';
 
+/** Her thread at any hour, so that she can read an answer after support has closed. */
 export default function SupportChatScreen() {
-  const { t } = useTranslation();
   const { jobId } = useLocalSearchParams<{ jobId?: string }>();
-  const thread = useThread(supportThreadId);
-  const { state, nextChange, hours } = useSupportHours();
-  return (
-    <ThreadScreen
-      thread={thread}
-      jobId={jobId}
-      otherName={t('support.title')}
-      status={`${state}. ${nextChange}`}
-      intro={
-        <>
-          <Note icon="calendar-clock" message={hours} />
-          <Note icon="shield-check-outline" message={t('support.intro')} />
-        </>
-      }
-    />
-  );
+  return <SupportChat jobId={jobId} />;
 }

@@ -1,19 +1,18 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { SupportChat } from '~/components/support/SupportChat';
 import { SupportPanel } from '~/components/support/SupportPanel';
 import { Screen } from '~/components/ui/Screen';
 import { useSupportHours } from '~/hooks/useSupport';
 
 export default function SupportScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ jobId?: string }>();
-  // Decided on arrival, so that she is not moved while she writes.
-  const [isOpen] = useState(useSupportHours().isOpen);
-  if (isOpen) return <Redirect href={{ pathname: '/support/chat', params }} />;
+  const { jobId } = useLocalSearchParams<{ jobId?: string }>();
+  const { isOpen } = useSupportHours();
+  if (isOpen) return <SupportChat jobId={jobId} />;
   return (
     <Screen title={t('support.title')}>
-      <SupportPanel jobId={params.jobId} />
+      <SupportPanel jobId={jobId || undefined} />
     </Screen>
   );
 }
