@@ -22,9 +22,8 @@ export const rand = typedAs(parseRand, 'Must be an amount in rand, such as 36,50
 
 /** The same, with a minus before or after the R for money taken away. */
 export const signedRand = typedAs((typed) => {
-  const unsigned = typed.replace(/^(r\s*)?[-−–]\s*/i, '$1');
-  const cents = parseRand(unsigned.replace(/^\+/, ''));
-  return cents && unsigned !== typed ? -cents : cents;
+  const cents = parseRand(typed.replace(/^(r\s*)?[-−–+]/i, '$1'));
+  return cents && /[-−–]/.test(typed) ? -cents : cents;
 }, 'Must be an amount in rand, such as 36,50 or -36,50');
 
 /** "2027-03-01", "2027/3/1" or "1/3/2027" (the day first), as "2027-03-01". */
@@ -47,13 +46,12 @@ export const clockTime = typedAs((typed) => {
 export const atLocalTime = (date: string, time: string) =>
   new Date(Date.parse(`${date}T${time}Z`) - sastOffsetMs);
 
-const degrees = String.raw`(-?\d{1,3}(?:[.,]\d+)?)`;
-
 /** "-26.2, 28.04", as a map app copies it, or with decimal commas and a space between. */
 export const position = typedAs((typed) => {
-  const pair = new RegExp(String.raw`^\(?${degrees}(?:\s*[,;]\s*|\s+)${degrees}\)?$`);
-  const [lat, lng] = (pair.exec(typed.replace('−', '-')) ?? [])
-    .slice(1)
-    .map((part) => Number(part.replace(',', '.')));
-  return lat === undefined || lng === undefined ? null : { lat, lng };
+  const parts = typed
+    .replace('−', '-')
+    .replace(/[()]/g, '')
+    .split(typed.includes('.') ? /[,;\s]+/ : /[,;]?\s+/);
+  const [lat = NaN, lng = NaN] = parts.map((part) => Number(part.replace(',', '.')));
+  return parts.length === 2 && Number.isFinite(lat + lng) ? { lat, lng } : null;
 }, 'Must be a latitude and a longitude, such as -26.2041, 28.0473');

@@ -58,10 +58,11 @@ export const serveDesk = (services: Services) => async (desk: FastifyInstance) =
     desk.get(page.path, (_request, reply) => show(page, reply));
 
     // A form posts to its own page, so that a refusal can show that page again.
-    desk.post<{ Body: Typed }>(page.path, async (request, reply) => {
-      const action = actions.find(({ name }) => name === request.body._action);
+    desk.post<{ Body?: Typed }>(page.path, async (request, reply) => {
+      const typed = request.body ?? {};
+      const action = actions.find(({ name }) => name === typed._action);
       if (!action) throw new Refusal('not_found');
-      const outcome = await runAction(visitOf(request), action, request.body);
+      const outcome = await runAction(visitOf(request), action, typed);
       if (outcome.failure) return show(page, reply, outcome.failure);
       if (outcome.file) {
         reply.header('content-disposition', `attachment; filename="${outcome.file.name}"`);

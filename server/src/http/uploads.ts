@@ -1,5 +1,5 @@
 import { maxPhotoBytes } from '@dwj/core/contract/photos';
-import multipart from '@fastify/multipart';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 
@@ -8,22 +8,30 @@ const limits = { fileSize: maxPhotoBytes, files: 3, fields: 10, fieldSize: 200 }
 export const toFile = (bytes: Uint8Array, type?: string) =>
   new File([new Uint8Array(bytes)], 'photo', { type });
 
+/** Refuses at the limit itself. `toBuffer` would first read to the end of the file. */
+const readFile = (part: MultipartFile) =>
+  new Promise<File>((resolve, reject) => {
+    const refuse = () => reject(new Refusal('photo_too_large', { field: part.fieldname }));
+    if (part.file.truncated) refuse();
+    part.file.once('limit', refuse);
+    part.toBuffer().then((bytes) => resolve(toFile(bytes)), reject);
+  });
+
 /** Lets the routes of this scope, and no others, take a form whose files arrive as File objects. */
 export async function acceptUploads(scope: FastifyInstance) {
   await scope.register(multipart, { limits });
 
   scope.addHook('preValidation', async (request) => {
     const entries: [string, unknown][] = [];
-    let field = 'photo';
     try {
       for await (const part of request.parts()) {
-        field = part.fieldname;
-        entries.push([field, part.type === 'file' ? toFile(await part.toBuffer()) : part.value]);
+        entries.push([part.fieldname, part.type === 'file' ? await readFile(part) : part.value]);
       }
     } catch (error) {
-      throw error instanceof scope.multipartErrors.RequestFileTooLargeError
-        ? new Refusal('photo_too_large', { field })
-        : new Refusal('bad_input', undefined, `The form cannot be read: ${String(error)}`);
+      // The rest is thrown away as it comes, since a phone reads no answer until it has sent all.
+      request.raw.unpipe().resume();
+      if (error instanceof Refusal) throw error;
+      throw new Refusal('bad_input', undefined, `The form cannot be read: ${String(error)}`);
     }
     request.body = Object.fromEntries(entries);
   });

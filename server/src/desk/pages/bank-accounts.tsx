@@ -56,7 +56,7 @@ const accountPage = page({
         {usualCode && usualCode !== account.branchCode && (
           <Note tone="warning">This bank’s universal branch code is {usualCode}.</Note>
         )}
-        <Section title={nameOf(helper)}>
+        <Section title="What she entered">
           <Facts
             of={{
               Helper: <HelperLink helper={helper} />,

@@ -24,8 +24,9 @@ const setWage = action({
   async run({ db }, { rate, date }) {
     const dayBefore = new Date(atLocalTime(date, '00:00').getTime() - 1);
     const before = await readFloorForOffer(db, dayBefore, dayBefore);
-    if (rate < before || rate > before * largestStep) {
-      const message = `The rate before that date is ${formatRand(before)}. A new one can be up to half as much again, and no lower.`;
+    const highest = Math.floor(before * largestStep);
+    if (rate < before || rate > highest) {
+      const message = `The rate before that date is ${formatRand(before)}. The new one must be from that to ${formatRand(highest)}.`;
       throw new Refusal('bad_input', { field: 'rate' }, message);
     }
     const floor = { minWageCentsPerHour: rate, effectiveFrom: date };

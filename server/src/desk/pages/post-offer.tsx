@@ -26,6 +26,7 @@ const typedOffer = z.object({
 /** The household API's rules decide. This puts what they refuse in the form's own terms. */
 const formProblems: Partial<Record<PropertyKey, [field: string, message: string]>> = {
   jobLat: ['position', 'Must be in South Africa, where latitudes start with a minus'],
+  jobLng: ['position', 'Must be in South Africa'],
   endAt: ['end', 'Must be after the start'],
   hourlyRateCents: ['rate', 'Must be more than nothing, and at most R 1 000,00'],
   transportCents: ['transport', 'Must be at most R 1 000,00'],
@@ -46,7 +47,7 @@ const offerInput = typedOffer.transform((typed, context) => {
     expiresAt: at(typed.expiryDate ?? typed.date, typed.expiryTime ?? typed.start),
   });
   for (const { path, message: asRefused } of error?.issues ?? []) {
-    const [field, message] = formProblems[path[0] ?? ''] ?? ['position', asRefused];
+    const [field, message] = formProblems[path[0] ?? ''] ?? ['date', asRefused];
     context.addIssue({ code: 'custom', path: [field], message });
   }
   return data ?? z.NEVER;

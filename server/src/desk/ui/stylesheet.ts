@@ -65,4 +65,11 @@ input, select, textarea { display: block; width: 100% }
 button { padding-inline: 20px; color: var(--tone, inherit); font-weight: 700; cursor: pointer }
 button.main { border-color: var(--accent); background: var(--accent) }
 button:hover { filter: brightness(.96) }
+
+@media (max-width: 40rem) {
+  header, main { padding-inline: 16px }
+  nav a { padding-inline: 8px }
+  dl div { display: block }
+  td { white-space: nowrap }
+}
 `;

@@ -21,7 +21,11 @@ export async function reEncode(file: File, kind: keyof typeof longestSide, field
   };
   if (file.size === 0) throw new Refusal('photo_not_image', { field });
 
-  const image = sharp(Buffer.from(await file.arrayBuffer()), { limitInputPixels: false });
+  const image = sharp(Buffer.from(await file.arrayBuffer()), {
+    limitInputPixels: false,
+    // Some cameras write files that raise harmless warnings.
+    failOn: 'error',
+  });
   // Only the header is read here, so a huge image is refused before it is decoded.
   const { width, height } = await image.metadata().catch(refuseUnreadable);
   if (width * height > maxPhotoPixels) throw new Refusal('photo_too_large', { field });
