@@ -3,7 +3,8 @@ import type { Browser } from '@playwright/test';
 
 /** A member of staff at a computer, signed in and looking at the queues. */
 export async function openDesk(browser: Browser, origin: string) {
-  const page = await browser.newPage({ baseURL: origin, viewport: { width: 1280, height: 800 } });
+  const computer = { baseURL: origin, viewport: { width: 1280, height: 800 } };
+  const page = await (await browser.newContext(computer)).newPage();
   await page.goto('/desk');
   await page.getByLabel('Name').fill(standInStaff.name);
   await page.getByLabel('Password').fill(standInStaff.password);
