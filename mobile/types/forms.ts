@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { HeaderProps } from '~/components/ui/Header';
 
 /** What a form that fills a whole screen takes from whoever shows it: the helper, or an agent. */
-export type FormScreenProps = HeaderProps & {
+export type SharedFormProps = HeaderProps & {
   /** An agent is filling it in for the helper. */
   forSomeoneElse?: boolean;
   /** Shown above the form. */

@@ -4,14 +4,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '~/components/ui/ActionButton';
 import { ChipGroup } from '~/components/ui/ChipGroup';
-import { Screen } from '~/components/ui/Screen';
-import { FieldError, FormTextField } from '~/components/ui/TextField';
-import type { FormScreenProps } from '~/types/forms';
+import { FormScreen } from '~/components/ui/FormScreen';
+import { FormTextField } from '~/components/ui/TextField';
+import type { SharedFormProps } from '~/types/forms';
 import { BankChooser, type ListedBank } from './BankChooser';
 
-type BankFormProps = Omit<FormScreenProps, 'forSomeoneElse'> & {
+type BankFormProps = Omit<SharedFormProps, 'forSomeoneElse'> & {
   initial: Partial<BankDetails>;
   onSubmit: (details: BankDetails) => void;
   busy: boolean;
@@ -49,16 +48,11 @@ export function BankForm({ initial, onSubmit, busy, error, children, ...header }
   });
 
   return (
-    <Screen
+    <FormScreen
       {...header}
-      footer={
-        <>
-          <FieldError
-            message={Object.keys(errors).length > 0 ? t('joining.checkTheForm') : error}
-          />
-          <ActionButton label={t('signIn.sendCode')} busy={busy} onPress={handleSubmit(onSubmit)} />
-        </>
-      }>
+      formState={formState}
+      error={error}
+      submit={{ label: t('signIn.sendCode'), busy, onPress: handleSubmit(onSubmit) }}>
       {children}
       <BankChooser
         value={chosen}
@@ -86,6 +80,6 @@ export function BankForm({ initial, onSubmit, busy, error, children, ...header }
           />
         )}
       />
-    </Screen>
+    </FormScreen>
   );
 }

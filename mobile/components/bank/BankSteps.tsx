@@ -3,11 +3,11 @@ import type { Me } from '@dwj/core/contract/me';
 import { useTranslation } from 'react-i18next';
 import { CodeStep } from '~/components/sign-in/CodeStep';
 import { useBankSteps, type BankCalls } from '~/hooks/useBankSteps';
-import type { FormScreenProps } from '~/types/forms';
+import type { SharedFormProps } from '~/types/forms';
 import { BankCard } from './BankCard';
 import { BankForm } from './BankForm';
 
-type BankStepsProps = FormScreenProps & {
+type BankStepsProps = SharedFormProps & {
   helper: Me;
   saved: BankAccount | null;
   calls: BankCalls;

@@ -13,7 +13,7 @@ import type { IdAnswers, IdPhotoSlot } from '~/hooks/useIdDraft';
 import { photosFor, type IdSubmitter } from '~/hooks/useIdSubmission';
 import { usePhotoPicker } from '~/hooks/usePhotoPicker';
 import { useSelfieCheck, type SelfieVerdict } from '~/hooks/useSelfieCheck';
-import type { FormScreenProps } from '~/types/forms';
+import type { SharedFormProps } from '~/types/forms';
 import { PhotoRow } from './PhotoRow';
 import { RejectionBanner } from './RejectionBanner';
 import { SelfieVerdictNote } from './SelfieVerdictNote';
@@ -34,7 +34,7 @@ function stillNeeded(answers: IdAnswers, verdict?: SelfieVerdict) {
   return verdict === 'oneFace' ? undefined : 'oneFace';
 }
 
-type IdCheckFormProps = FormScreenProps & { check: IdCheck; submitter: IdSubmitter };
+type IdCheckFormProps = SharedFormProps & { check: IdCheck; submitter: IdSubmitter };
 
 export function IdCheckForm(props: IdCheckFormProps) {
   const { check, submitter, forSomeoneElse, children, ...header } = props;

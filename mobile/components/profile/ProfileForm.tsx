@@ -11,20 +11,19 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { HomePicker } from '~/components/places/HomePicker';
-import { ActionButton } from '~/components/ui/ActionButton';
 import { ChipGroup } from '~/components/ui/ChipGroup';
-import { Screen } from '~/components/ui/Screen';
-import { FieldError, FormTextField } from '~/components/ui/TextField';
+import { FormScreen } from '~/components/ui/FormScreen';
+import { FormTextField } from '~/components/ui/TextField';
 import { useHomeFinder } from '~/hooks/useHomeFinder';
 import { languageNames } from '~/locales';
-import type { FormScreenProps } from '~/types/forms';
+import type { SharedFormProps } from '~/types/forms';
 
 const { homeLat, homeLng, homeSuburb, ...aboutHer } = profileFields.shape;
 
 // A saved home has no position here, which tells the server to keep it.
 const profileForm = z.object({ ...aboutHer, home: z.object({ homeLat, homeLng, homeSuburb }) });
 
-type ProfileFormProps = FormScreenProps & {
+type ProfileFormProps = SharedFormProps & {
   initial: Me;
   submitLabel: string;
   onSubmit: (profile: Profile) => void;
@@ -49,17 +48,13 @@ export function ProfileForm(props: ProfileFormProps) {
     },
   });
   const submit = handleSubmit(({ home, ...about }) => onSubmit({ ...about, ...home }));
-  const hasMistakes = Object.keys(formState.errors).length > 0;
 
   return (
-    <Screen
+    <FormScreen
       {...header}
-      footer={
-        <>
-          <FieldError message={hasMistakes ? t('joining.checkTheForm') : error} />
-          <ActionButton label={submitLabel} busy={busy} onPress={submit} />
-        </>
-      }>
+      formState={formState}
+      error={error}
+      submit={{ label: submitLabel, busy, onPress: submit }}>
       {children}
       {(['firstName', 'surname'] as const).map((name) => (
         <FormTextField
@@ -120,6 +115,6 @@ export function ProfileForm(props: ProfileFormProps) {
           />
         )}
       />
-    </Screen>
+    </FormScreen>
   );
 }
