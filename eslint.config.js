@@ -4,6 +4,7 @@ import typescript from 'typescript-eslint';
 
 // A server module may import only the modules before it, so no cycle can form.
 const serverModules = [
+  'audit',
   'households',
   'wages',
   'helpers',

@@ -1,10 +1,10 @@
 import type { ComponentChildren } from 'preact';
 import type { z } from 'zod';
 import type { Database } from '../db/connection';
+import type { Logged } from '../modules/audit/tables';
 import type { helpers } from '../modules/helpers/tables';
 import type { Services } from '../services';
 import type { StaffMember } from './staff/sessions';
-import type { Logged } from './staff/tables';
 
 export const deskPrefix = '/desk';
 

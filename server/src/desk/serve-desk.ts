@@ -2,6 +2,7 @@ import { idParams } from '@dwj/core/contract/fields';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { sendFile } from '../http/serve';
+import { writeLog } from '../modules/audit/audit-log';
 import { readPhoto } from '../modules/photos/queries';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
@@ -15,7 +16,6 @@ import { guardDesk } from './shell/guards';
 import { runAction } from './shell/run-action';
 import { pageSender } from './shell/send-page';
 import { serveSignIn } from './shell/sign-in';
-import { writeLog } from './staff/audit-log';
 import { stylesheet } from './ui/stylesheet';
 
 const pages: Page[] = [
@@ -41,7 +41,7 @@ export const serveDesk = (services: Services) => async (desk: FastifyInstance) =
   function visitOf({ staff }: FastifyRequest): PageVisit {
     if (!staff) throw new Refusal('signed_out');
     const now = clock.now();
-    const entry = { at: now, staffId: staff.id };
+    const entry = { at: now, staffName: staff.name };
     return {
       ...{ services, db, now, staff },
       log: (action, logged) => writeLog(db, { ...entry, action }, logged),

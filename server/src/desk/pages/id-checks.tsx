@@ -1,19 +1,15 @@
-import { idParams, text } from '@dwj/core/contract/fields';
-import { rejectReasons, type RejectReason } from '@dwj/core/contract/verification';
+import { idParams } from '@dwj/core/contract/fields';
+import type { RejectReason } from '@dwj/core/contract/verification';
 import { and, eq, isNull } from 'drizzle-orm';
-import { z } from 'zod';
 import { helpers } from '../../modules/helpers/tables';
-import { grantTry } from '../../modules/verification/grant-try';
 import {
   readSubmissions,
   triesLeftAfter,
   type Submission,
 } from '../../modules/verification/queries';
-import { reviewId } from '../../modules/verification/review-id';
 import { idSubmissions } from '../../modules/verification/tables';
 import { found } from '../../refusal';
-import { action, page, type DeskPart, type HelperSection, type Queue } from '../declare';
-import { optional } from '../inputs';
+import { page, type DeskPart, type HelperSection, type Queue } from '../declare';
 import {
   Badge,
   Columns,
@@ -27,6 +23,7 @@ import {
   Table,
 } from '../ui/content';
 import { Field, Form } from '../ui/forms';
+import { approve, grant, reject } from './id-check-actions';
 
 const reasonWords: Record<RejectReason, string> = {
   id_unreadable: 'The ID cannot be read',
@@ -45,39 +42,6 @@ export const IdStatus = ({ status }: { status: keyof typeof tones }) => (
 
 const reasonOf = ({ rejectReason, rejectNote }: Submission) =>
   rejectReason && [reasonWords[rejectReason], rejectNote].filter(Boolean).join(': ');
-
-const approve = action({
-  name: 'approve-id',
-  input: idParams.extend({ approvedName: z.string() }),
-  async run({ db, now }, { id, approvedName }) {
-    const helperId = await reviewId(db, id, { status: 'Approved', approvedName }, now);
-    return { log: { helperId, submissionId: id }, notice: 'ID approved.', goTo: '' };
-  },
-});
-
-const reject = action({
-  name: 'reject-id',
-  input: idParams
-    .extend({ reason: z.enum(rejectReasons), note: optional(text(1, 300)) })
-    .refine(({ reason, note }) => reason !== 'other' || note, {
-      path: ['note'],
-      error: 'Must tell her what to change',
-    }),
-  async run({ db, now }, { id, reason, note }) {
-    const decision = { status: 'Rejected', rejectReason: reason, rejectNote: note } as const;
-    const helperId = await reviewId(db, id, decision, now);
-    return { log: { helperId, submissionId: id, reason }, notice: 'ID rejected.', goTo: '' };
-  },
-});
-
-const grant = action({
-  name: 'grant-id-try',
-  input: idParams,
-  async run({ db }, { id }) {
-    await grantTry(db, id);
-    return { log: { helperId: id }, notice: 'She can send her ID once more.' };
-  },
-});
 
 const isWithHelper = and(eq(helpers.id, idSubmissions.helperId), isNull(helpers.deletedAt));
 

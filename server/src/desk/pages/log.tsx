@@ -1,7 +1,7 @@
 import { id } from '@dwj/core/contract/fields';
 import { z } from 'zod';
+import { readLog } from '../../modules/audit/audit-log';
 import { page, type DeskPart } from '../declare';
-import { readLog } from '../staff/audit-log';
 import { formatWhen, Link, Table } from '../ui/content';
 
 const perPage = 100;
@@ -13,7 +13,7 @@ const logPage = page({
   input: z.object({ helperId: id.optional(), before: z.coerce.number().int().optional() }),
   async render({ db }, only) {
     const rows = await readLog(db, only, perPage);
-    const last = rows[perPage - 1]?.entry;
+    const last = rows[perPage - 1];
     const sameHelper = only.helperId ? `&helperId=${only.helperId}` : '';
     return (
       <>
@@ -21,12 +21,12 @@ const logPage = page({
           rows={rows}
           empty="Nothing has been logged."
           columns={{
-            When: ({ entry }) => formatWhen(entry.at),
-            Who: ({ by }) => by,
-            Action: ({ entry }) => entry.action,
-            Helper: ({ entry: { helperId } }) =>
+            When: (entry) => formatWhen(entry.at),
+            Who: (entry) => entry.staffName,
+            Action: (entry) => entry.action,
+            Helper: ({ helperId }) =>
               helperId && <Link to={`/helpers/${helperId}`}>{helperId.slice(0, 8)}</Link>,
-            Details: ({ entry }) =>
+            Details: (entry) =>
               Object.entries(entry.details).map(([name, value]) => (
                 <small key={name}>{`${name}: ${value} `}</small>
               )),

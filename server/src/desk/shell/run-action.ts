@@ -1,9 +1,9 @@
 import { id } from '@dwj/core/contract/fields';
 import { eq } from 'drizzle-orm';
+import { toLogColumns, writeLog } from '../../modules/audit/audit-log';
+import { auditLog } from '../../modules/audit/tables';
 import { Refusal } from '../../refusal';
 import type { Action, Outcome, Visit } from '../declare';
-import { toLogColumns, writeLog } from '../staff/audit-log';
-import { auditLog } from '../staff/tables';
 import { plainMessages, toFailure, type Failure, type Typed } from './failure';
 
 type Result = { failure: Failure } | ({ failure?: undefined } & Omit<Outcome, 'log'>);
@@ -16,7 +16,7 @@ export async function runAction(visit: Visit, action: Action, typed: Typed): Pro
   try {
     return await visit.db.transaction(async (db) => {
       // Written first, so that the second click of two waits here and then finds it.
-      const entry = { at: visit.now, staffId: visit.staff.id, action: action.name, formId };
+      const entry = { at: visit.now, staffName: visit.staff.name, action: action.name, formId };
       const entryId = await writeLog(db, entry);
       if (!entryId) return { notice: 'That form was already sent, so nothing more was done.' };
 

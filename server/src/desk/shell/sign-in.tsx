@@ -35,8 +35,8 @@ export function serveSignIn(desk: FastifyInstance, services: Services, sendPage:
     }
   });
 
-  desk.post('/sign-out', async ({ cookies }, reply) => {
-    await signOutStaff(services.db, cookies[sessionCookie]);
+  desk.post('/sign-out', async ({ cookies, staff }, reply) => {
+    if (staff) await signOutStaff(services, staff, cookies[sessionCookie]);
     return reply.clearCookie(sessionCookie, cookieSettings).redirect(`${deskPrefix}/sign-in`, 303);
   });
 }

@@ -1,13 +1,12 @@
 import { hourMs, minuteMs } from '@dwj/core/rules/local-time';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { later } from '../../clock';
-import type { Database } from '../../db/connection';
 import { allowance } from '../../limits/allowance';
+import { writeLog } from '../../modules/audit/audit-log';
 import { Refusal } from '../../refusal';
 import { hashToken, randomToken } from '../../secrets';
 import type { Services } from '../../services';
 import { staffName } from './accounts';
-import { writeLog } from './audit-log';
 import { isRightPassword } from './passwords';
 import { staff, staffSessions } from './tables';
 
@@ -52,14 +51,12 @@ export async function signInStaff(
     const [latest] = await tx.select().from(staff).where(eq(staff.id, member.id)).for('share');
     if (latest?.passwordHash !== member.passwordHash) throw new Refusal('wrong_password');
     await tx.delete(staffSessions).where(lte(staffSessions.expiresAt, now));
-    await tx
-      .insert(staffSessions)
-      .values({
-        tokenHash: hashToken(token),
-        staffId: member.id,
-        expiresAt: later(now, goodForMs),
-      });
-    await writeLog(tx, { at: now, staffId: member.id, action: 'sign-in' });
+    await tx.insert(staffSessions).values({
+      tokenHash: hashToken(token),
+      staffId: member.id,
+      expiresAt: later(now, goodForMs),
+    });
+    await writeLog(tx, { at: now, staffName: name, action: 'sign-in' });
   });
   for (const { limit, who } of limits) await limit.refund(db, who);
   return token;
@@ -76,5 +73,7 @@ export async function findStaff({ db, clock }: Services, token = '') {
   return member;
 }
 
-export const signOutStaff = (db: Database, token = '') =>
-  db.delete(staffSessions).where(eq(staffSessions.tokenHash, hashToken(token)));
+export async function signOutStaff({ db, clock }: Services, { name }: StaffMember, token = '') {
+  await db.delete(staffSessions).where(eq(staffSessions.tokenHash, hashToken(token)));
+  await writeLog(db, { at: clock.now(), staffName: name, action: 'sign-out' });
+}

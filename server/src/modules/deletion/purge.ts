@@ -2,6 +2,7 @@ import { inArray, lte, sql } from 'drizzle-orm';
 import type { Sweep } from '../../sweeps';
 import { unfinishedRegistrations } from '../agents/tables';
 import { alerts } from '../alerts/tables';
+import { forgetInLog } from '../audit/forget-helpers';
 import { bankAccounts } from '../bank/tables';
 import { messages } from '../chat/tables';
 import { helpers } from '../helpers/tables';
@@ -56,6 +57,7 @@ export const purgeDeletedAccounts: Sweep = ({ db, clock }) =>
     if (due.length === 0) return;
     const helperIds = due.map(({ helperId }) => helperId);
     await tx.update(helpers).set(blankHelper).where(inArray(helpers.id, helperIds));
+    await forgetInLog(tx, helperIds);
     for (const table of personalTables) {
       await tx.delete(table).where(inArray(table.helperId, helperIds));
     }

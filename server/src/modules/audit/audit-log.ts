@@ -1,8 +1,8 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { auditLog, staff, type Logged } from './tables';
+import { auditLog, type Logged } from './tables';
 
-type Entry = Pick<typeof auditLog.$inferInsert, 'at' | 'staffId' | 'action' | 'formId'>;
+type Entry = Pick<typeof auditLog.$inferInsert, 'at' | 'staffName' | 'action' | 'formId'>;
 
 export const toLogColumns = ({ helperId, ...details }: Logged) => ({ helperId, details });
 
@@ -18,9 +18,8 @@ export async function writeLog(db: Database, entry: Entry, logged: Logged = {}) 
 
 export function readLog(db: Database, only: { helperId?: string; before?: number }, limit: number) {
   return db
-    .select({ entry: auditLog, by: staff.name })
+    .select()
     .from(auditLog)
-    .innerJoin(staff, eq(staff.id, auditLog.staffId))
     .where(
       and(
         only.helperId ? eq(auditLog.helperId, only.helperId) : undefined,
