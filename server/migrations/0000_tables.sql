@@ -1,14 +1,3 @@
-CREATE TABLE "audit_log" (
-	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
-	"at" timestamp (3) with time zone NOT NULL,
-	"staff_id" uuid NOT NULL,
-	"action" text NOT NULL,
-	"helper_id" uuid,
-	"details" jsonb NOT NULL,
-	"form_id" uuid,
-	CONSTRAINT "audit_log_formId_unique" UNIQUE("form_id")
-);
---> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -53,6 +42,17 @@ CREATE TABLE "alerts" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sms_due_at" timestamp (3) with time zone,
 	CONSTRAINT "alerts_one_per_subject" UNIQUE("helper_id","kind","subject_id")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"staff_name" text NOT NULL,
+	"action" text NOT NULL,
+	"helper_id" uuid,
+	"details" jsonb NOT NULL,
+	"form_id" uuid,
+	CONSTRAINT "audit_log_formId_unique" UNIQUE("form_id")
 );
 --> statement-breakpoint
 CREATE TABLE "bank_accounts" (
@@ -292,7 +292,6 @@ CREATE TABLE "payouts" (
 	CONSTRAINT "payouts_are_positive" CHECK (amount_cents > 0)
 );
 --> statement-breakpoint
-ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unfinished_registrations" ADD CONSTRAINT "unfinished_registrations_agent_id_agents_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."agents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -313,9 +312,9 @@ ALTER TABLE "id_submissions" ADD CONSTRAINT "id_submissions_helper_id_helpers_id
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_helper_id_helpers_id_fk" FOREIGN KEY ("helper_id") REFERENCES "public"."helpers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_batch_number_payout_batches_number_fk" FOREIGN KEY ("batch_number") REFERENCES "public"."payout_batches"("number") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_log_helper_id_id_index" ON "audit_log" USING btree ("helper_id","id");--> statement-breakpoint
 CREATE INDEX "unfinished_registrations_agent_id_consented_at_index" ON "unfinished_registrations" USING btree ("agent_id","consented_at");--> statement-breakpoint
 CREATE INDEX "alerts_sms_due_at_index" ON "alerts" USING btree ("sms_due_at") WHERE sms_due_at is not null;--> statement-breakpoint
+CREATE INDEX "audit_log_helper_id_id_index" ON "audit_log" USING btree ("helper_id","id");--> statement-breakpoint
 CREATE INDEX "bank_accounts_changed_at_index" ON "bank_accounts" USING btree ("changed_at") WHERE not verified;--> statement-breakpoint
 CREATE INDEX "messages_helper_id_index" ON "messages" USING btree ("helper_id");--> statement-breakpoint
 CREATE INDEX "messages_photo_id_index" ON "messages" USING btree ("photo_id") WHERE photo_id is not null;--> statement-breakpoint
