@@ -147,6 +147,14 @@ test('15 in a row hit no limit and carry nothing over', async () => {
   expect(await listOf(agent)).toEqual([]);
 });
 
+test('an agent can try 150 numbers a day', async () => {
+  const [agent, { phone }] = [await newAgent(), await server.addHelper()];
+  const tries = await Promise.all(
+    Array.from({ length: 151 }, () => outcome(askCode(agent, phone)))
+  );
+  expect(tries.sort()).toEqual([...Array(150).fill('409 number_taken'), '429 too_many_requests']);
+});
+
 test('a revoked agent is signed out at once, and a helper’s number cannot become an agent', async () => {
   const [agent, desk] = [await newAgent(), staffAt(server.origin)];
   const her = await start(agent);
