@@ -108,6 +108,18 @@ test('routes that take JSON take no files', async () => {
   expect(await outcome(server.open.post('/auth/code', form))).toBe('400 bad_input');
 });
 
+test('the API description tells files from JSON', async () => {
+  const { paths } = await ok(server.open.get('/openapi.json'));
+  const route = (path) => paths[Object.keys(paths).find((described) => described.endsWith(path))];
+  const { responses } = route('/photos/{id}').get;
+  const parts = [route('/me/verification').post.requestBody, responses['200'], responses['4XX']];
+  expect(parts.flatMap(({ content }) => Object.keys(content))).toEqual([
+    'multipart/form-data',
+    'image/jpeg',
+    'application/json',
+  ]);
+});
+
 test('an unused upload is dropped after a day, when her limit of 60 also lifts', async () => {
   const helper = await server.addHelper();
   const [used, unused] = await Promise.all(

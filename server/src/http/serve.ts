@@ -27,8 +27,7 @@ export function serve<E extends Endpoint>(
     ...(query && { querystring: query }),
     ...(body && { body }),
     ...(consumes && { consumes: [consumes] }),
-    ...(produces && { produces: [produces] }),
-    response: { 200: answer },
+    response: { 200: produces ? { content: { [produces]: { schema: answer } } } : answer },
   };
   const route: RouteOptions = {
     method,
