@@ -27,8 +27,7 @@ export function useTranscript(threadId: ThreadId) {
   });
 
   /** A read that began earlier may have missed something, so it is replaced and not joined. */
-  const catchUp = () =>
-    void queryClient.cancelQueries({ queryKey }, { revert: false }).then(() => query.refetch());
+  const catchUp = () => void queryClient.cancelQueries({ queryKey }).then(() => query.refetch());
 
   const oldestSeq = query.data?.messages[0]?.seq ?? 1;
   const earlier = useWrite({ send: () => list({ before: oldestSeq }), onSuccess: add });

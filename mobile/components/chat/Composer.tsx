@@ -36,10 +36,11 @@ export function Composer({ thread, jobId }: { thread: OpenThread; jobId?: string
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           placeholderTextColor={palette.muted}
+          style={{ color: palette.ink }}
           value={text}
           readOnly={uploading}
           onChangeText={composer.setText}
-          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-card border border-outline px-3 py-3 font-regular text-base text-ink web:outline-accent-ink"
+          className="max-h-32 min-h-12 min-w-0 flex-1 rounded-card border border-outline px-3 py-3 font-regular text-base web:outline-accent-ink"
         />
         <IconButton
           icon="send"

@@ -11,7 +11,7 @@ export function SupportChat({ jobId }: { jobId?: string }) {
   return (
     <ThreadScreen
       thread={thread}
-      jobId={jobId || undefined}
+      jobId={jobId}
       otherName={t('support.title')}
       status={`${state}. ${nextChange}`}
       intro={

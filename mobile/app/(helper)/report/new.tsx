@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobNote } from '~/components/chat/JobNote';
@@ -8,14 +8,15 @@ import { Note } from '~/components/ui/Banner';
 import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
 import { Screen } from '~/components/ui/Screen';
 import { useNotice } from '~/contexts/NoticeProvider';
+import { useAttachedJob } from '~/hooks/useAttachedJob';
 import { useReportDraft } from '~/hooks/useReportDraft';
 
 export default function NewReportScreen() {
   const { t } = useTranslation();
   const { announce } = useNotice();
-  const { jobId } = useLocalSearchParams<{ jobId?: string }>();
+  const jobId = useAttachedJob();
   const [deleting, setDeleting] = useState(false);
-  const report = useReportDraft(jobId || undefined, () => {
+  const report = useReportDraft(jobId, () => {
     announce({ message: t('reports.sent'), tone: 'success' });
     router.dismissTo('/reports');
   });

@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import { SupportChat } from '~/components/support/SupportChat';
+import { useAttachedJob } from '~/hooks/useAttachedJob';
 
 /** Her thread at any hour, so that she can read an answer after support has closed. */
 export default function SupportChatScreen() {
-  const { jobId } = useLocalSearchParams<{ jobId?: string }>();
+  const jobId = useAttachedJob();
   return <SupportChat jobId={jobId} />;
 }

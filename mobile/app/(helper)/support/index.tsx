@@ -1,18 +1,18 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { SupportChat } from '~/components/support/SupportChat';
 import { SupportPanel } from '~/components/support/SupportPanel';
 import { Screen } from '~/components/ui/Screen';
+import { useAttachedJob } from '~/hooks/useAttachedJob';
 import { useSupportHours } from '~/hooks/useSupport';
 
 export default function SupportScreen() {
   const { t } = useTranslation();
-  const { jobId } = useLocalSearchParams<{ jobId?: string }>();
+  const jobId = useAttachedJob();
   const { isOpen } = useSupportHours();
   if (isOpen) return <SupportChat jobId={jobId} />;
   return (
     <Screen title={t('support.title')}>
-      <SupportPanel jobId={jobId || undefined} />
+      <SupportPanel jobId={jobId} />
     </Screen>
   );
 }
