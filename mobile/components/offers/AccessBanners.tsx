@@ -1,4 +1,5 @@
 import type { VerificationState } from '@dwj/core/contract/me';
+import { strikesToPause, strikeWindowDays } from '@dwj/core/rules/cancellation';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '~/hooks/useFormat';
 import { Banner } from '../ui/Banner';
@@ -26,7 +27,7 @@ export function PauseBanner({ until, onContest }: { until: string; onContest: ()
     <Banner
       icon="pause-circle-outline"
       title={t('offers.pause.title', { until: format.dateTime(until) })}
-      message={t('offers.pause.message')}
+      message={t('offers.pause.message', { strikes: strikesToPause, days: strikeWindowDays })}
       action={{ label: t('offers.pause.contest'), onPress: onContest }}
     />
   );

@@ -66,7 +66,7 @@ export default {
   pause: {
     title: 'Aanbiedinge is gestop tot {{until}}',
     message:
-      'Jy het 3 werke in 30 dae gekanselleer. Die werk wat jy aanvaar het, bly joune. As dit nie regverdig is nie, sê vir ons en ons kan die pouse ophef.',
+      'Jy het {{strikes}} werke in {{days}} dae gekanselleer. Die werk wat jy aanvaar het, bly joune. As dit nie regverdig is nie, sê vir ons en ons kan die pouse ophef.',
     contest: 'Vra ondersteuning',
   },
   notifications: {

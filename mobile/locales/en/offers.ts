@@ -63,7 +63,7 @@ export default {
   pause: {
     title: 'Offers are paused until {{until}}',
     message:
-      'You cancelled 3 jobs in 30 days. The jobs you have accepted stay yours. If this is not fair, tell us and we can lift the pause.',
+      'You cancelled {{strikes}} jobs in {{days}} days. The jobs you have accepted stay yours. If this is not fair, tell us and we can lift the pause.',
     contest: 'Ask support',
   },
   notifications: {

@@ -62,7 +62,7 @@ export default {
   pause: {
     title: 'Amathuba amisiwe kude kube {{until}}',
     message:
-      'Urhoxise imisebenzi emi-3 kwiintsuku ezingama-30. Imisebenzi osele uyamkele ihlala iyeyakho. Ukuba oku akulunganga, sixelele, singakususa ukumiswa.',
+      'Urhoxise imisebenzi emi-{{strikes}} kwiintsuku ezingama-{{days}}. Imisebenzi osele uyamkele ihlala iyeyakho. Ukuba oku akulunganga, sixelele, singakususa ukumiswa.',
     contest: 'Cela inkxaso',
   },
   notifications: {

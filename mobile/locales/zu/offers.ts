@@ -66,7 +66,7 @@ export default {
   pause: {
     title: 'Amathuba amisiwe kuze kube {{until}}',
     message:
-      'Ukhansele imisebenzi emi-3 ezinsukwini ezingu-30. Imisebenzi osuyamukele ihlala ingeyakho. Uma lokhu kungalungile, sitshele, singakususa ukumiswa.',
+      'Ukhansele imisebenzi emi-{{strikes}} ezinsukwini ezingu-{{days}}. Imisebenzi osuyamukele ihlala ingeyakho. Uma lokhu kungalungile, sitshele, singakususa ukumiswa.',
     contest: 'Cela usizo',
   },
   notifications: {
