@@ -61,12 +61,14 @@ export function readPlaces(text: string): PlaceRow[] {
     function words(heading: string) {
       const value = cell(heading);
       if (foldName(value) && value.length <= longestText) return value;
-      throw fault(`${heading} "${value}" must be a name of up to ${longestText} characters.`);
+      throw fault(
+        `${heading} "${value}" must be a name in Latin letters, at most ${longestText} long.`
+      );
     }
 
     function degrees(heading: string) {
       const value = cell(heading).replace(',', '.').replace('\u2212', '-');
-      if (/^[+-]?\d{1,3}(\.\d+)?$/.test(value)) return Number(value);
+      if (/^[+-]?\d{1,3}(\.\d+)?(e[+-]?\d+)?$/i.test(value)) return Number(value);
       throw fault(`${heading} "${cell(heading)}" must be in degrees, such as -26.2041.`);
     }
 

@@ -1,0 +1,230 @@
+import { liveEvent, livePath } from '@dwj/core/contract/live';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import { readFileSync } from 'node:fs';
+import { Platform, RefreshControl } from 'react-native';
+import { judgeAgainst } from '~/scripts/places/compare-places';
+import { ownTablePath } from '~/scripts/places/files';
+import { mergePlaces } from '~/scripts/places/merge-places';
+import { readPlaces } from '~/scripts/places/read-places';
+import { beginSession, closeSession, session } from '~/services/backend/session';
+import { keepSocketOpen } from '~/services/backend/socket';
+import { readPosition } from '~/services/device/location';
+import { loadPlaceSearch } from '~/services/device/place-list';
+import {
+  act,
+  fireEvent,
+  kmFromHome,
+  openApp,
+  screen,
+  tap,
+  type,
+  waitFor,
+  world,
+} from './support/app';
+import { emitInPlaceOfSockets } from './support/socket-emitter';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+let sockets;
+beforeEach(() => {
+  jest.clearAllMocks();
+  sockets = emitInPlaceOfSockets();
+});
+afterEach(() => {
+  sockets.restore();
+  jest.useRealTimers();
+});
+
+test('pulling down reads the list again, and a pushed offer raises a notification until she signs out', async () => {
+  const helper = await world.addHelper();
+  await openApp('/', helper);
+  await screen.findByText('No offers right now');
+  await world.postOffer();
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await screen.findByText('Rosebank');
+
+  const { id } = await world.postOffer({ suburb: 'Melrose', address: '7 Secret Street' });
+  const offer = await helper.call('GET', `/offers/${id}`);
+  await act(async () => sockets.emit(livePath, { type: 'offer.new', offer }));
+  await screen.findByText('Melrose');
+  await waitFor(() =>
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        content: {
+          title: '1 new offer',
+          body: 'R\u00a0160,00 · Melrose · Mon 11 Jan, 08:00–12:00',
+          data: { path: `/offer/${id}` },
+        },
+      })
+    )
+  );
+
+  await act(closeSession);
+  expect(sockets.openOn(livePath)).toEqual([]);
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test("the phone's own slider and time picker change her hours", async () => {
+  const helper = await world.addHelper({
+    availability: [{ weekday: 1, start: '09:00', end: '12:00' }],
+  });
+  await world.postOffer(kmFromHome(8));
+  await openApp('/hours', helper);
+  fireEvent(await screen.findByLabelText('I can travel'), 'valueChange', 10);
+  await tap('Change Monday 09:00–12:00');
+
+  async function pickStart(hour) {
+    const time = new Date(2027, 0, 8, hour, 0);
+    if (Platform.OS === 'ios')
+      return fireEvent(await screen.findByLabelText('From'), 'valueChange', {}, time);
+    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+    await tap(/^From/);
+    act(() => open.mock.lastCall[0].onValueChange({}, time));
+  }
+  await pickStart(4);
+  await screen.findByText('Choose times from 05:00 to 21:00.');
+  await pickStart(8);
+  await tap('Done');
+  await screen.findByText('1 offer');
+  await tap('Save');
+  await screen.findByText('Rosebank');
+  expect(await helper.call('GET', '/me')).toMatchObject({
+    radiusKm: 10,
+    availability: [{ weekday: 1, start: '08:00', end: '12:00' }],
+  });
+});
+
+test('when GPS cannot give her home, she is told why and chooses a suburb', async () => {
+  const helper = await world.addHelper();
+  await openApp('/account/profile', helper);
+  const fix = (latitude, longitude, accuracy) =>
+    Location.getCurrentPositionAsync.mockResolvedValueOnce({
+      coords: { latitude, longitude, accuracy },
+    });
+  async function expectOfPin(words) {
+    await tap(/use GPS/);
+    expect(await screen.findByText(words)).toBeOnTheScreen();
+  }
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await expectOfPin(/may not use your location/);
+  fix(0, 0, 5);
+  await expectOfPin(/outside South Africa/);
+  fix(-26.2, 28, 2000);
+  await expectOfPin(/not sure where you are/);
+
+  await tap('Search for a suburb');
+  await type('Suburb, township or town', 'umlazzi');
+  await tap('Umlazi, Durban (eThekwini)');
+  await tap('Save');
+  await waitFor(async () =>
+    expect((await helper.call('GET', '/me')).homeSuburb).toBe('Umlazi, Durban (eThekwini)')
+  );
+});
+
+test('GPS is given up after 15 seconds', async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+  const settled = jest.fn();
+  void readPosition().then(settled);
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(settled).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(settled).toHaveBeenCalledWith({ problem: 'unavailable' });
+});
+
+describe('the socket', () => {
+  let connections;
+  let socket;
+  async function open() {
+    await beginSession((await world.addHelper()).credentials);
+    connections = [];
+    socket = keepSocketOpen({
+      path: livePath,
+      events: liveEvent,
+      onEvent() {},
+      onConnection: (up) => connections.push(up),
+    });
+  }
+  afterEach(() => socket.close());
+
+  test('is kept by beats, and dropped after 70 seconds of silence', async () => {
+    await open();
+    await waitFor(() => expect(connections).toEqual([true]));
+    jest.useFakeTimers();
+    for (let beat = 0; beat < 3; beat += 1) {
+      sockets.emit(livePath, { type: 'beat' });
+      jest.advanceTimersByTime(69_999);
+    }
+    expect(connections).toEqual([true]);
+    jest.advanceTimersByTime(1);
+    expect(connections).toEqual([true, false]);
+    expect(socket.send({ type: 'late' })).toBe(false);
+  });
+
+  test('comes back with a new token when the old one has expired', async () => {
+    await open();
+    await waitFor(() => expect(connections).toEqual([true]));
+    session.get().credentials.accessToken = 'expired';
+    sockets.drop(livePath);
+    await waitFor(() => expect(connections).toEqual([true, false, true]));
+    const token = sockets.dialled.at(-1).protocols[1];
+    await expect(world.call('GET', '/me', undefined, token)).resolves.toHaveProperty('id');
+  });
+});
+
+describe('the list of places', () => {
+  const table = readPlaces(readFileSync(ownTablePath, 'utf8'));
+
+  test('keeps over 300 of its own rows, and finds every big township', async () => {
+    expect(table.filter(({ check }) => check === 'checked').length).toBeGreaterThan(300);
+    const search = await loadPlaceSearch();
+    const townships =
+      'Soweto,Khayelitsha,Umlazi,Mamelodi,Soshanguve,Katlehong,Mitchells Plain,KwaMashu,Inanda,Mdantsane,Motherwell,Botshabelo,Alexandra,Diepsloot,Gugulethu,Delft,Phoenix,Sandton';
+    for (const name of townships.split(',')) expect(search(name)[0]?.name).toContain(name);
+    expect(search('tembisa')).toEqual(search('Thembisa'));
+    expect(search('tembisa')).toHaveLength(1);
+    expect(search('Morningside').map(({ municipality }) => municipality)).toEqual([
+      'Johannesburg',
+      'Durban (eThekwini)',
+    ]);
+    expect(search('Woodmead')).toEqual([]);
+  });
+
+  test('drops a row that lies over 2 km from the reference', () => {
+    const zola = (lat, name = 'Zola') => ({
+      name,
+      municipality: 'Johannesburg',
+      lat,
+      lng: 28,
+      otherNames: [],
+    });
+    const judge = judgeAgainst([zola(-26.2)]);
+    expect([zola(-26.217), zola(-26.219), zola(-26.2, 'Dube')].map(judge)).toEqual([
+      'checked',
+      'dropped',
+      'unchecked',
+    ]);
+  });
+
+  test("reads an operator's file as a spreadsheet saves it, and names the line of a fault", () => {
+    expect(
+      readPlaces(
+        '\ufeffOur places\r\n\r\nName;Municipality;Latitude;Longitude\r\n Zola ;Joburg;-26,24;27,84\r\n'
+      )
+    ).toMatchObject([{ name: 'Zola', municipality: 'Joburg', lat: -26.24, lng: 27.84 }]);
+    const header = 'name,municipality,lat,lng\n';
+    expect(() => readPlaces(`${header}Zola,Joburg,26.24,27.84`)).toThrow(
+      /Line 2.*outside South Africa/
+    );
+    expect(() => readPlaces(`${header}Zola,Joburg,,27.84`)).toThrow(/Line 2: lat/);
+    expect(() =>
+      mergePlaces(readPlaces(`${header}Zola,Joburg,-26,28\nZola,Joburg,-27,28`))
+    ).toThrow(/twice/);
+  });
+});
