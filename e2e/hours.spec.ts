@@ -6,7 +6,7 @@ import {
   kmFromHome,
   signInAs,
   test,
-  useLargeText,
+  useLargeText as enlargeText,
 } from './support/fixtures';
 import { offersPage } from './support/offers-page';
 
@@ -148,7 +148,7 @@ test('offers and hours fit a small phone with large text in every language', asy
     await helper.call('PUT', '/me/language', { language });
     await page.addInitScript((code) => localStorage.setItem('language', code), language);
     await page.goto('/');
-    await useLargeText(page);
+    await enlargeText(page);
     const hint = screen.button(/13 km|12 km/);
     await expect(hint).toBeVisible();
     await expect(screen.text('Offers near you')).toHaveCount(language === 'en' ? 1 : 0);

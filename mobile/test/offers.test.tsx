@@ -83,9 +83,9 @@ test("the phone's own slider and time picker change her hours", async () => {
     const time = new Date(2027, 0, 8, hour, 0);
     if (Platform.OS === 'ios')
       return fireEvent(await screen.findByLabelText('From'), 'valueChange', {}, time);
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+
     await tap(/^From/);
-    act(() => open.mock.lastCall[0].onValueChange({}, time));
+    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, time));
   }
   await pickStart(4);
   await screen.findByText('Choose times from 05:00 to 21:00.');

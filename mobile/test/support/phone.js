@@ -43,3 +43,10 @@ jest.mock('react-native-reanimated/mock', () => {
     useSharedValue: (value) => useState(() => listened(value))[0],
   };
 });
+
+// On Android the picker looks for its native dialogs as soon as it is imported.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
