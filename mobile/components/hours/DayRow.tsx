@@ -24,7 +24,7 @@ export function DayRow({ weekday, blocks, note, onEdit, onAdd }: DayRowProps) {
   return (
     <View className="border-b border-line">
       <View className="flex-row items-center">
-        <View className="min-h-12 flex-1 flex-row flex-wrap items-center gap-x-1.5">
+        <View className="min-h-12 flex-1 flex-row flex-wrap content-center items-center gap-x-1.5">
           <Text variant="strong" className="min-w-[2.75rem]">
             {format.weekdayShort(weekday)}
           </Text>

@@ -33,7 +33,7 @@ export function WeekGrid({ week, onChange }: WeekGridProps) {
 
   return (
     <View>
-      <View className="min-h-12 flex-row flex-wrap items-center justify-between">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-between">
         <Text role="heading" variant="subheading">
           {t('hours.week')}
         </Text>

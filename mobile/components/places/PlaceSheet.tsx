@@ -56,7 +56,12 @@ export function PlaceSheet({ search, failed, onRetry, onChoose, onClose }: Place
             <View className="flex-1">
               <Text variant="strong">{place.name}</Text>
               <Text variant="small" tone="muted">
-                {place.municipality}
+                {place.otherNames.length > 0
+                  ? t('places.alsoCalled', {
+                      municipality: place.municipality,
+                      names: place.otherNames.join(', '),
+                    })
+                  : place.municipality}
               </Text>
             </View>
           </Touchable>

@@ -27,6 +27,7 @@ export default {
   search: 'Soek ’n voorstad',
   searchTitle: 'Vind die voorstad',
   searchLabel: 'Voorstad, township of dorp',
+  alsoCalled: '{{municipality}} · ook bekend as {{names}}',
   startTyping: 'Tik die naam en kies dit dan uit die lys.',
   missing: 'Nie op die lys nie? Tik ’n plek wat naby is.',
   listFailed: 'Die lys plekke het nie oopgemaak nie. Kyk of jy sein het.',

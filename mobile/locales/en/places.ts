@@ -23,6 +23,7 @@ export default {
   search: 'Search for a suburb',
   searchTitle: 'Find the suburb',
   searchLabel: 'Suburb, township or town',
+  alsoCalled: '{{municipality}} · also called {{names}}',
   startTyping: 'Type the name, then choose it from the list.',
   missing: 'Not on the list? Type a place that is close by.',
   listFailed: 'The list of places did not open. Check your signal.',

@@ -26,6 +26,7 @@ export default {
   search: 'Khangela indawo',
   searchTitle: 'Fumana indawo',
   searchLabel: 'Indawo, ilokishi okanye idolophu',
+  alsoCalled: '{{municipality}} · ikwabizwa ngokuba {{names}}',
   startTyping: 'Bhala igama, uze ulikhethe kuluhlu.',
   missing: 'Ayikho kuluhlu? Bhala indawo ekufutshane.',
   listFailed: 'Uluhlu lweendawo aluvulekanga. Jonga inethiwekhi yakho.',

@@ -26,6 +26,7 @@ export default {
   search: 'Sesha indawo',
   searchTitle: 'Thola indawo',
   searchLabel: 'Indawo, ilokishi noma idolobha',
+  alsoCalled: '{{municipality}} · yaziwa nangokuthi {{names}}',
   startTyping: 'Bhala igama, bese ulikhetha ohlwini.',
   missing: 'Ayikho ohlwini? Bhala indawo eseduze.',
   listFailed: 'Uhlu lwezindawo aluvulekanga. Hlola inethiwekhi yakho.',
