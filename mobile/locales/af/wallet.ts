@@ -1,4 +1,44 @@
 import type english from '../en/wallet';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  available: 'Beskikbare saldo',
+  pending: 'Hangende verdienste',
+  inFlight: 'Op pad na jou bank',
+  nextPayout: 'Volgende uitbetaling: {{amount}} op {{date}}',
+  nextDay: 'Volgende betaaldag: {{date}}',
+  schedule:
+    'Betaling is 48 uur nadat jy uitteken beskikbaar. Elke Vrydag betaal ons {{minimum}} of meer uit.',
+  hold: {
+    no_bank: 'Voeg jou bankbesonderhede by sodat ons jou kan betaal. Jou geld wag hier.',
+    bank_unverified:
+      'Uitbetalings wag tot ons jou bankbesonderhede bevestig het. Jou geld is veilig hier.',
+    under_minimum: '{{amount}} is minder as {{minimum}}, dus wag dit hier tot jy meer verdien het.',
+  },
+  bank: {
+    None: 'Nog nie bygevoeg nie',
+    Unverified: 'Word nagegaan',
+    Verified: 'Bevestig',
+  },
+  transactions: 'Transaksies',
+  none: 'Nog geen verdienste nie',
+  hint: 'Jou betaling wys hier wanneer jy by ’n werk uitteken.',
+  type: {
+    Earning: 'Betaling vir werk',
+    Adjustment: 'Aanpassing',
+    Payout: 'Uitbetaling',
+  },
+  status: {
+    Pending: 'Hangend',
+    Held: 'Teruggehou weens ’n dispuut',
+    Available: 'Beskikbaar',
+    Sending: 'Op pad',
+    Paid: 'Betaal',
+    Failed: 'Misluk',
+  },
+  forJob: 'Werk op {{when}}',
+  from: 'Beskikbaar vanaf {{when}}',
+  toAccount: 'Na rekening {{account}}',
+  wageRose: 'Die minimum loon het na {{rate}} per uur gestyg.',
+  cameBack: 'Die geld is terug in jou beursie.',
+} satisfies Words<typeof english>;

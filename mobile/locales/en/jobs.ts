@@ -1,4 +1,68 @@
 export default {
+  title: 'Job',
+  upcoming: {
+    tab: 'Upcoming',
+    none: 'No upcoming jobs',
+    hint: 'A job shows here when you accept an offer.',
+  },
+  past: {
+    tab: 'Past',
+    none: 'No past jobs',
+    hint: 'Finished and cancelled jobs show here.',
+  },
+  seeOffers: 'See offers',
+  showOlder: 'Show older',
+  agreedPay: 'Agreed pay',
+  chat: 'Chat',
+  report: 'Report a problem',
+  contactSupport: 'Contact support',
+  openWallet: 'Open my wallet',
+  stage: {
+    Scheduled: 'Scheduled',
+    InProgress: 'In progress',
+    Completed: 'Completed',
+    NotCheckedIn: 'Not checked in',
+    Disputed: 'Disputed',
+    CancelledByHelper: 'Cancelled',
+    CancelledByHousehold: 'Cancelled by the household',
+  },
+  next: {
+    paid: 'Your wallet shows this pay and when it reaches your bank.',
+    confirm: 'If you worked, ask {{name}} to confirm it, or tell support. Then you will be paid.',
+    dispute:
+      'The reason given: “{{reason}}”. Your pay waits until support decides. Tell them your side.',
+    calledOff: 'Do not go. This does not count against you.',
+  },
+  checkIn: {
+    button: 'Check in',
+    done: 'You are checked in.',
+    at: 'In at {{time}}',
+    denied: 'Location is not allowed on this phone.',
+    unavailable: 'Your phone could not find where you are.',
+    offline: 'You cannot check in without signal.',
+    ask: 'At the house? Ask {{name}} to confirm in their app that you came. Your pay stays the same.',
+  },
+  checkOut: {
+    button: 'Check out',
+    question: 'Finished this job?',
+    earns: '{{total}} goes into your wallet. It is available after 48 hours.',
+    early: 'This job is booked until {{time}}.',
+    confirm: 'Yes, check out',
+    done: 'You are checked out.',
+    at: 'Out at {{time}}',
+    offline:
+      'You cannot check out without signal. Do it later, from anywhere. You will still be paid.',
+  },
+  cancel: {
+    button: 'Cancel this job',
+    question: 'Cancel this job?',
+    rule: 'If you cancel {{strikesToPause}} jobs in {{strikeWindowDays}} days, you get no offers for {{pauseDays}} days.',
+    willPause:
+      'You have cancelled {{strikes}} jobs in {{strikeWindowDays}} days. If you cancel this one, you get no offers for {{pauseDays}} days.',
+    confirm: 'Yes, cancel',
+    done: 'The job is cancelled.',
+    tooLate: 'Too late to cancel here',
+  },
   refusals: {
     job_cancelled: 'This job was cancelled.',
     job_started: 'This job has already started.',

@@ -1,4 +1,45 @@
 import type english from '../en/wallet';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  available: 'Imali efumanekayo',
+  pending: 'Imali esalindileyo',
+  inFlight: 'Isendleleni eya ebhankini',
+  nextPayout: 'Intlawulo elandelayo: {{amount}} ngo-{{date}}',
+  nextDay: 'Umhla olandelayo wokuhlawula: {{date}}',
+  schedule:
+    'Intlawulo ifumaneka kwiiyure ezingama-48 ubhalise ukuhamba. Rhoqo ngoLwesihlanu sihlawula i-{{minimum}} okanye ngaphezulu.',
+  hold: {
+    no_bank: 'Faka iinkcukacha zakho zebhanki ukuze sikuhlawule. Imali yakho ilinda apha.',
+    bank_unverified:
+      'Iintlawulo zilinda de siqinisekise iinkcukacha zakho zebhanki. Imali yakho ikhuselekile apha.',
+    under_minimum:
+      'I-{{amount}} ingaphantsi kwe-{{minimum}}, ngoko ilinda apha de wamkele engakumbi.',
+  },
+  bank: {
+    None: 'Azikafakwa',
+    Unverified: 'Ziyahlolwa',
+    Verified: 'Ziqinisekisiwe',
+  },
+  transactions: 'Imbali yemali',
+  none: 'Akukabikho mali uyamkeleyo',
+  hint: 'Intlawulo yakho ivela apha xa ubhalisa ukuhamba emsebenzini.',
+  type: {
+    Earning: 'Intlawulo yomsebenzi',
+    Adjustment: 'Uhlengahlengiso',
+    Payout: 'Intlawulo yasebhankini',
+  },
+  status: {
+    Pending: 'Isalindile',
+    Held: 'Ibanjwe yimpikiswano',
+    Available: 'Iyafumaneka',
+    Sending: 'Isendleleni',
+    Paid: 'Ihlawulwe',
+    Failed: 'Ayiphumelelanga',
+  },
+  forJob: 'Umsebenzi wango-{{when}}',
+  from: 'Ifumaneka ukusuka ngo-{{when}}',
+  toAccount: 'Kwiakhawunti {{account}}',
+  wageRose: 'Umvuzo osisiseko unyukele kwi-{{rate}} ngeyure.',
+  cameBack: 'Imali ibuyele esipajini sakho.',
+} satisfies Words<typeof english>;

@@ -1,4 +1,50 @@
 import type english from '../en/account';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  menu: {
+    support: 'Imilayezo nethimba losizo',
+    reports: 'Imibiko yami',
+    profile: 'Iphrofayela yami',
+    hours: 'Amahora nebanga',
+    bank: 'Imininingwane yasebhange',
+    language: 'Ulimi',
+    notifications: 'Izaziso',
+    credits: 'Ukubonga',
+    signOut: 'Phuma',
+    delete: 'Susa i-akhawunti',
+  },
+  signOut: {
+    question: 'Uyaphuma?',
+    wipes:
+      'Amakheli, okungakathunyelwa nezimali zetekisi kuzosuswa kule foni. Imisebenzi nemali yakho kuhlala ku-akhawunti yakho.',
+    confirm: 'Yebo, phuma',
+  },
+  delete: {
+    now: {
+      title: 'Ukhishwa ngokushesha',
+      detail: 'Ukuze usebenze futhi, kufanele ujoyine kabusha futhi kuhlolwe umazisi.',
+    },
+    erased: {
+      title: 'Kusulwa zingakapheli izinsuku ezingu-30',
+      detail: 'Iphrofayela yakho, izithombe zikamazisi, imisebenzi, izingxoxo nemibiko.',
+    },
+    kept: {
+      title: 'Kugcinwa, njengoba umthetho ufuna',
+      detail: 'Amarekhodi emali oyiholile, nama-akhawunti ekhokhelwe kuwo.',
+    },
+    openJobs: 'Vula imisebenzi yami',
+    closingBalance:
+      'Linda ize ikhokhwe. Uma ingaphansi kuka-{{minimum}}, ithimba losizo lingakukhokhela yona.',
+    button: 'Susa i-akhawunti yami',
+    question: 'Ususa i-akhawunti yakho?',
+    final: 'Lokhu ngeke kuhlehliswe.',
+    confirm: 'Yebo, susa',
+    done: 'I-akhawunti yakho isusiwe.',
+  },
+  refusals: {
+    deletion_live_jobs: 'Qala ngokuqeda noma ukukhansela imisebenzi yakho.',
+    deletion_disputed_jobs: 'Impikiswano ngomunye wemisebenzi yakho isavuliwe.',
+    deletion_unpaid_money: 'U-{{unpaidCents}} awukakhokhwa ebhange lakho.',
+  },
+} satisfies Words<typeof english>;

@@ -1,4 +1,45 @@
 import type english from '../en/wallet';
 import type { Words } from '../words';
 
-export default {} satisfies Words<typeof english>;
+export default {
+  available: 'Imali etholakalayo',
+  pending: 'Imali esalindile',
+  inFlight: 'Isendleleni eya ebhange',
+  nextPayout: 'Inkokhelo elandelayo: {{amount}} ngo-{{date}}',
+  nextDay: 'Usuku olulandelayo lokukhokha: {{date}}',
+  schedule:
+    'Inkokhelo itholakala emahoreni angu-48 ubhalise ukuhamba. Njalo ngoLwesihlanu sikhokha u-{{minimum}} noma ngaphezulu.',
+  hold: {
+    no_bank: 'Faka imininingwane yakho yasebhange ukuze sikukhokhele. Imali yakho ilinda lapha.',
+    bank_unverified:
+      'Izinkokhelo zilinda size siqinisekise imininingwane yakho yasebhange. Imali yakho iphephile lapha.',
+    under_minimum:
+      'U-{{amount}} ungaphansi kuka-{{minimum}}, ngakho ulinda lapha uze uhole okwengeziwe.',
+  },
+  bank: {
+    None: 'Ayikafakwa',
+    Unverified: 'Iyahlolwa',
+    Verified: 'Iqinisekisiwe',
+  },
+  transactions: 'Umlando wemali',
+  none: 'Ayikabikho imali oyiholile',
+  hint: 'Inkokhelo yakho ivela lapha uma ubhalisa ukuhamba emsebenzini.',
+  type: {
+    Earning: 'Inkokhelo yomsebenzi',
+    Adjustment: 'Ukulungiswa',
+    Payout: 'Inkokhelo yasebhange',
+  },
+  status: {
+    Pending: 'Isalindile',
+    Held: 'Ibanjwe impikiswano',
+    Available: 'Iyatholakala',
+    Sending: 'Isendleleni',
+    Paid: 'Ikhokhiwe',
+    Failed: 'Yehlulekile',
+  },
+  forJob: 'Umsebenzi wango-{{when}}',
+  from: 'Itholakala kusukela ngo-{{when}}',
+  toAccount: 'Ku-akhawunti {{account}}',
+  wageRose: 'Iholo eliyisisekelo lenyukele ku-{{rate}} ngehora.',
+  cameBack: 'Imali ibuyele esikhwameni sakho.',
+} satisfies Words<typeof english>;

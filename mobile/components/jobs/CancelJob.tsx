@@ -1,0 +1,73 @@
+import type { Job } from '@dwj/core/contract/jobs';
+import {
+  canCancel,
+  nextCancelPauses,
+  pauseDays,
+  strikesToPause,
+  strikeWindowDays,
+} from '@dwj/core/rules/cancellation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Banner, Note } from '~/components/ui/Banner';
+import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
+import { useFormat } from '~/hooks/useFormat';
+import { useCancelJob } from '~/hooks/useJobActions';
+import { useStrikes } from '~/hooks/useJobs';
+import { failedWith } from '~/utils/request-failure';
+
+type CancelJobProps = { job: Job; now: number; onSupport: () => void };
+
+export function CancelJob({ job, now, onSupport }: CancelJobProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const cancel = useCancelJob(job.id);
+  const strikes = useStrikes();
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const isTooLate = !canCancel(job.startAt, now) || failedWith(cancel.error, 'cancel_too_late');
+  const rule = { strikes, strikesToPause, strikeWindowDays, pauseDays };
+
+  return (
+    <>
+      <ActionButton
+        variant="danger"
+        label={t('jobs.cancel.button')}
+        onPress={() => {
+          cancel.reset();
+          setAsking(true);
+        }}
+      />
+      {isTooLate ? (
+        <ConfirmSheet
+          open={asking}
+          title={t('jobs.cancel.tooLate')}
+          message={t('refusals.cancel_too_late')}
+          confirmLabel={t('jobs.contactSupport')}
+          onConfirm={() => {
+            close();
+            onSupport();
+          }}
+          onClose={close}
+        />
+      ) : (
+        <ConfirmSheet
+          danger
+          open={asking}
+          title={t('jobs.cancel.question')}
+          message={`${job.suburb}, ${format.dateAndHours(job.startAt, job.endAt)}`}
+          confirmLabel={t('jobs.cancel.confirm')}
+          busy={cancel.busy}
+          error={cancel.failure}
+          onConfirm={cancel.run}
+          onClose={close}>
+          {nextCancelPauses(strikes) ? (
+            <Banner tone="danger" message={t('jobs.cancel.willPause', rule)} />
+          ) : (
+            <Note message={t('jobs.cancel.rule', rule)} />
+          )}
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Job } from '@dwj/core/contract/jobs';
+import { checkInOpensAt, checkInWindow } from '@dwj/core/rules/check-in';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '~/components/ui/ActionButton';
+import { Banner, Note } from '~/components/ui/Banner';
+import { useFormat } from '~/hooks/useFormat';
+import { useCheckIn } from '~/hooks/useJobActions';
+
+type CheckInBarProps = { job: Job; now: number; stale: boolean };
+
+/** Whatever stops her phone from checking in, the way out is the same: the household confirms. */
+export function CheckInBar({ job, now, stale }: CheckInBarProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const checkIn = useCheckIn(job.id);
+  const isEarly = checkInWindow(job, now) === 'early';
+  const obstacle = stale ? t('jobs.checkIn.offline') : checkIn.failure;
+  const opensAt = format.dateTime(checkInOpensAt(job.startAt));
+  return (
+    <>
+      {isEarly && (
+        <Note icon="clock-outline" message={t('refusals.check_in_too_early', { opensAt })} />
+      )}
+      {!isEarly && obstacle && (
+        <Banner
+          title={obstacle}
+          message={t('jobs.checkIn.ask', { name: job.householdFirstName })}
+        />
+      )}
+      <ActionButton
+        icon="map-marker-check-outline"
+        label={t('jobs.checkIn.button')}
+        disabled={isEarly || stale}
+        busy={checkIn.busy}
+        onPress={checkIn.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { isCancelled, type Job } from '@dwj/core/contract/jobs';
+import { AmountLine } from '~/components/ui/Amount';
+import { Card } from '~/components/ui/Card';
+import { Text } from '~/components/ui/Text';
+import { useFormat } from '~/hooks/useFormat';
+import { stageOf } from '~/utils/job-stage';
+import { StageTag } from './StageTag';
+
+type JobCardProps = { job: Job; now: number; onOpen: (jobId: string) => void };
+
+export function JobCard({ job, now, onOpen }: JobCardProps) {
+  const format = useFormat();
+  return (
+    <Card testID="job" className="gap-1" onPress={() => onOpen(job.id)}>
+      {isCancelled(job.state) ? (
+        <Text variant="strong">{job.suburb}</Text>
+      ) : (
+        <AmountLine strong label={job.suburb} cents={job.totalCents} tone="success" />
+      )}
+      <Text>{format.dateAndHours(job.startAt, job.endAt)}</Text>
+      {job.address && (
+        <Text variant="small" tone="muted">
+          {job.address}
+        </Text>
+      )}
+      <StageTag stage={stageOf(job, now)} />
+    </Card>
+  );
+}

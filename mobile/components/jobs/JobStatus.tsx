@@ -1,0 +1,42 @@
+import type { Job } from '@dwj/core/contract/jobs';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '~/components/ui/Banner';
+import type { JobStage } from '~/utils/job-stage';
+import { StageTag } from './StageTag';
+
+type JobStatusProps = { job: Job; stage: JobStage; onSupport: () => void; onWallet: () => void };
+
+/** Where the job stands, and for one that is over, what happens next. */
+export function JobStatus({ job, stage, onSupport, onWallet }: JobStatusProps) {
+  const { t } = useTranslation();
+  const title = t(`jobs.stage.${stage}`);
+  const name = job.householdFirstName;
+  const support = { label: t('jobs.contactSupport'), onPress: onSupport };
+  const wallet = { label: t('jobs.openWallet'), onPress: onWallet };
+  switch (stage) {
+    case 'Completed':
+      return (
+        <Banner
+          tone="success"
+          icon="check"
+          title={title}
+          message={t('jobs.next.paid')}
+          action={wallet}
+        />
+      );
+    case 'NotCheckedIn':
+      return <Banner title={title} message={t('jobs.next.confirm', { name })} action={support} />;
+    case 'Disputed':
+      return (
+        <Banner
+          title={title}
+          message={t('jobs.next.dispute', { reason: job.disputeReason })}
+          action={support}
+        />
+      );
+    case 'CancelledByHousehold':
+      return <Banner tone="danger" title={title} message={t('jobs.next.calledOff')} />;
+    default:
+      return <StageTag stage={stage} />;
+  }
+}
