@@ -12,3 +12,4 @@ export { default as chat } from './chat';
 export { default as reports } from './reports';
 export { default as support } from './support';
 export { default as settings } from './settings';
+export { default as alerts } from './alerts';
