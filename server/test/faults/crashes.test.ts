@@ -54,7 +54,7 @@ async function playWeek(world, rivals, monday, fault, [acceptsDone, checkOutsDon
     const answers = [];
     let struck;
     async function sender() {
-      for (let next; (next = waiting.shift()); ) {
+      for (let next; (next = waiting.shift());) {
         answers[next.place] = await persist(next.call);
         if (--answersFirst === 0) struck = fault().then((recover) => recover());
       }
