@@ -7,7 +7,7 @@ import { serveDesk } from './desk/serve-desk';
 import { openEventBus } from './events';
 import { setUpApi } from './http/api';
 import type { FindCaller } from './http/callers';
-import { answerError } from './http/errors';
+import { answerUnreadableAddress } from './http/errors';
 import { healthRoute } from './http/health';
 import { describeApi } from './http/openapi';
 import type { Routes } from './http/serve';
@@ -31,7 +31,11 @@ export interface AppParts extends Omit<Services, 'db' | 'events'> {
 /** Assembles the server without listening. Closing `app` closes the connection too. */
 export async function buildApp(appParts: AppParts, modeRoutes?: Routes) {
   const { connection, fastify, beforeRoutes, ...parts } = appParts;
-  const app = Fastify({ bodyLimit: maxBodyBytes, frameworkErrors: answerError, ...fastify });
+  const app = Fastify({
+    bodyLimit: maxBodyBytes,
+    frameworkErrors: answerUnreadableAddress,
+    ...fastify,
+  });
   const logFault = (error: unknown) => app.log.error(error);
   const db = toDatabase(connection.pool);
   const services: Services = { ...parts, db, events: await openEventBus(connection, logFault) };

@@ -26,3 +26,9 @@ export function answerError(
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply.status(status).send({ code, message, details } satisfies RefusalBody);
 }
+
+/** No hook runs for an address that cannot be read, so nothing else would close a socket's request. */
+export const answerUnreadableAddress: typeof answerError = (error, request, reply) => {
+  if (request.headers.upgrade) reply.raw.once('finish', () => request.socket.destroy());
+  return answerError(error, request, reply);
+};
