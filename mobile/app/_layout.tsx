@@ -1,4 +1,5 @@
 import '../global.css';
+import '~/config/validation';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/ui/ActionButton';

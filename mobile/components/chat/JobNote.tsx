@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Note } from '~/components/ui/Banner';
 import { useFormat } from '~/hooks/useFormat';
-import { useJobs } from '~/hooks/useJobs';
+import { useJob } from '~/hooks/useJobs';
 
 /** Says which job a message or a report is about. */
-export function JobNote({ jobId }: { jobId?: string | null }) {
+export function JobNote({ jobId }: { jobId: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const job = useJobs().data?.find(({ id }) => id === jobId);
-  if (!jobId) return null;
+  const job = useJob(jobId).data;
   const message = job
     ? t('chat.aboutJob', { suburb: job.suburb, date: format.date(job.startAt) })
     : t('chat.aboutSomeJob');

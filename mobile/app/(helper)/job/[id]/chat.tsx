@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { JobNote } from '~/components/chat/JobNote';
 import { ThreadScreen } from '~/components/chat/ThreadScreen';
 import { Note } from '~/components/ui/Banner';
-import { useJobs } from '~/hooks/useJobs';
+import { useJob } from '~/hooks/useJobs';
 import { useThread } from '~/hooks/useThread';
 
 export default function JobChatScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const thread = useThread(id);
-  const job = useJobs().data?.find((each) => each.id === id);
+  const job = useJob(id).data;
   return (
     <ThreadScreen
       thread={thread}
