@@ -300,3 +300,39 @@ test('until her ID is approved, a banner leads to the ID check and nothing is hi
   await screen.button('Start the ID check').click();
   await expect(page).toHaveURL('/join/id-check');
 });
+
+test('a slow answer does not undo news that overtook it', async ({ page, world, helper: _ }) => {
+  const taken = await world.postOffer();
+  const screen = offersPage(page);
+  const held: (() => Promise<void>)[] = [];
+  await screen.openLive();
+  await page.route('**/api/offers', async (route) => {
+    const response = await route.fetch({
+      headers: { authorization: route.request().headers().authorization },
+    });
+    held.push(() => route.fulfill({ response }));
+  });
+  await world.setWage(3100);
+  await expect.poll(() => held.length).toBe(1);
+
+  await world.withdraw(taken.id);
+  await world.postOffer({ suburb: 'Melrose' });
+  await screen.expectSuburbs(['Melrose']);
+  await Promise.all([page.waitForEvent('requestfinished'), held[0]?.()]);
+  await world.postOffer({ suburb: 'Linden', ...on(12) });
+  await screen.expectSuburbs(['Melrose', 'Linden']);
+});
+
+test("a household's cancellation reaches her as a banner and a notification with no address", async ({
+  page,
+  world,
+  helper,
+}) => {
+  const raised = await recordNotifications(page);
+  const job = await helper.call('POST', `/offers/${(await world.postOffer()).id}/accept`);
+  await offersPage(page).openLive();
+  await world.household('POST', `/jobs/${job.id}/cancel`, {});
+  await expect(page.getByTestId('alert')).toContainText(/cancelled/);
+  await expect.poll(raised).toEqual([expect.stringContaining('cancelled')]);
+  expect((await raised()).join()).not.toContain('Jacaranda');
+});

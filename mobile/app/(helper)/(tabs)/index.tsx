@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import { AlertBanners } from '~/components/alerts/AlertBanners';
 import {
   NotificationsBanner,
   PauseBanner,
@@ -46,6 +47,7 @@ export default function OffersRoute() {
   const header = (
     <>
       <OffersHeading firstName={me.firstName} radiusKm={me.radiusKm} onChangeHours={openHours} />
+      <AlertBanners onOpen={(path) => router.navigate(path)} />
       <VerificationBanner
         state={me.verification}
         onOpen={() => router.navigate('/join/id-check')}
