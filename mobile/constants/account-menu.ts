@@ -1,6 +1,6 @@
 /** The account tab's rows, in order. Each opens a screen or a sheet. */
 export const accountMenu = [
-  { words: 'support', icon: 'lifebuoy', path: '/support' },
+  { words: 'support', icon: 'lifebuoy', path: '/support/chat' },
   { words: 'reports', icon: 'flag-outline', path: '/reports' },
   { words: 'profile', icon: 'account-outline', path: '/account/profile' },
   { words: 'hours', icon: 'map-clock-outline', path: '/hours' },

@@ -17,7 +17,7 @@ export function alertPath({ kind, subjectId }: Alert) {
     id_approved: '/',
     id_rejected: '/join/id-check',
     message: `${job}/chat`,
-    support_reply: '/support',
+    support_reply: '/support/chat',
     report_status: '/reports',
   }[kind];
 }

@@ -1,5 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { Refusal } from '../../refusal';
+import { hasGivenBack } from '../jobs/queries';
 import { hideOffer } from '../offers/hide-offer';
 import { declines } from '../offers/tables';
 import { readOffer } from './read-offer';
@@ -19,6 +21,7 @@ export async function declineOffer(
 }
 
 export async function undoDecline(db: Database, helperId: string, offerId: string, now: Date) {
+  if (await hasGivenBack(db, helperId, offerId)) throw new Refusal('offer_gone');
   await db.delete(declines).where(herDecline(helperId, offerId));
   return readOffer(db, helperId, offerId, now);
 }
