@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Note } from '~/components/ui/Banner';
 import { ButtonPair } from '~/components/ui/ButtonPair';
+import { hurryMinutes } from '~/constants/offers';
 import { useConnection } from '~/hooks/useConnection';
 import { useFormat } from '~/hooks/useFormat';
 import { useNow } from '~/hooks/useNow';
-
-const hurryMinutes = 15;
 
 type DecisionBarProps = {
   offer: Offer;

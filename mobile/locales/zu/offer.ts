@@ -8,8 +8,8 @@ export default {
   transport: 'Imali yokugibela',
   noTransport: 'Ayikho imali yokugibela',
   takenOff: 'Okudonswayo',
-  aboveMinimum: 'U-{{rate}} ngehora ungaphezu kweholo eliphansi elisemthethweni lika-{{minimum}}.',
-  atMinimum: 'U-{{rate}} ngehora uyiholo eliphansi elisemthethweni.',
+  aboveMinimum: 'U-{{rate}} ngehora ungaphezu kweholo eliyisisekelo lika-{{minimum}}.',
+  atMinimum: 'U-{{rate}} ngehora uyiholo eliyisisekelo.',
   paidOn: 'Ikhokhwa ngo-{{date}}',
   paidTo: 'Ku-akhawunti yakho yasebhange',
   paidOnlyIf: {
