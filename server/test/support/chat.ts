@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { expect } from 'vitest';
+import { formOf, picture } from './joining';
 import { ok } from './server';
 
 /** A helper with Monday's job, and the household's side of its chat. */
@@ -37,13 +37,7 @@ export async function openThread(helper, path) {
   return { ...opened, say, heard };
 }
 
-export async function photoForm(fields = {}) {
-  const create = { width: 8, height: 8, channels: 3, background: 'teal' };
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  form.set('photo', new Blob([await sharp({ create }).jpeg().toBuffer()]), 'photo.jpg');
-  return form;
-}
+export const photoForm = async () => formOf({ photo: await picture().jpeg().toBuffer() });
 
 export const uploadPhoto = async (helper) =>
   (await ok(helper.post('/photos', await photoForm()))).url;
