@@ -15,15 +15,7 @@ export const socketBeatSeconds = 55;
 export const livePath = '/live';
 
 /** Something of hers changed, so the app reads it again. */
-export const staleTopics = [
-  'me',
-  'offers',
-  'jobs',
-  'wallet',
-  'alerts',
-  'reports',
-  'support',
-] as const;
+export const staleTopics = ['me', 'offers', 'jobs', 'wallet', 'alerts', 'reports'] as const;
 export type StaleTopic = (typeof staleTopics)[number];
 
 export const liveEvent = z.discriminatedUnion('type', [
