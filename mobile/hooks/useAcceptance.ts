@@ -1,4 +1,4 @@
-import type { Job } from '@dwj/core/contract/jobs';
+import { isCancelled, type Job } from '@dwj/core/contract/jobs';
 import { offerEndpoints } from '@dwj/core/contract/offers';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useNotice } from '~/contexts/NoticeProvider';
 import { callEndpoint } from '~/services/backend/client';
 import { failedWith, isRefusal } from '~/utils/request-failure';
-import { jobsQuery, useJobs } from './useJobs';
+import { keepJob, useJobs } from './useJobs';
 import { isOfferGone, markOfferGone, readJobsNow } from './useOffer';
 import { dropFromOffers } from './useOffers';
 import { useWrite } from './useWrite';
 
 const jobFrom = (offerId: string, jobs: Job[] = []) =>
-  jobs.find((job) => job.offerId === offerId && !job.state.startsWith('Cancelled'));
+  jobs.find((job) => job.offerId === offerId && !isCancelled(job.state));
 
 /**
  * Accepting one offer. Her own win also closes the offer, so once `lapsed` she is told that it is
@@ -42,14 +42,7 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
   const write = useWrite({
     send: acceptOrFindOut,
     onSuccess(job) {
-      queryClient.setQueryData(
-        jobsQuery.queryKey,
-        (list) =>
-          list && {
-            ...list,
-            jobs: [job, ...list.jobs.filter(({ id }) => id !== job.id)],
-          }
-      );
+      keepJob(queryClient, job);
       setAccepted(job);
       dropFromOffers(queryClient, offerId);
       announce({ message: t('offer.accept.won'), tone: 'success' });
