@@ -69,13 +69,16 @@ test('messages cross a dropped connection with none lost or doubled', async ({
   const photoReads = [];
   page.on('request', (request) => request.url().includes('/photos/') && photoReads.push(request));
 
-  await page.goto(`/job/${job.id}/chat`);
+  await page.goto('/');
+  await expect(shown(page, 'No offers right now')).toBeVisible();
+  await householdSays('Good morning');
+  await shown(page, 'A household wrote to you.').click();
   await say(page, 'Call 082 123 4567');
   await expect(shown(page, 'Call •••')).toBeVisible();
 
   signal.hears = false;
   await say(page, 'I am at the gate');
-  await expect.poll(stored).toHaveLength(2);
+  await expect.poll(stored).toHaveLength(3);
   await householdSays('<b>Coming</b>');
   await page.context().setOffline(true);
   await signal.drop();
@@ -85,7 +88,14 @@ test('messages cross a dropped connection with none lost or doubled', async ({
   signal.hears = true;
   await page.context().setOffline(false);
 
-  const all = ['Call •••', 'I am at the gate', '<b>Coming</b>', 'The code is 4521#', 'Thank you'];
+  const all = [
+    'Good morning',
+    'Call •••',
+    'I am at the gate',
+    '<b>Coming</b>',
+    'The code is 4521#',
+    'Thank you',
+  ];
   await expect.poll(stored).toEqual(all);
   await expect(page.getByTestId('message')).toHaveText(
     all.toReversed().map((text) => new RegExp(`^${text}(You|Naledi) · Fri 8 Jan, 10:00$`))
@@ -101,7 +111,7 @@ test('messages cross a dropped connection with none lost or doubled', async ({
 
   await choosePhoto(page, 'Add a photo');
   await button(page, 'Send').click();
-  await expect.poll(stored).toHaveLength(7);
+  await expect.poll(stored).toHaveLength(8);
   await expectAccessible(page);
   expect(photoReads).toEqual([]);
   await button(page, 'Show photo').click();
