@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+import { openDesk } from './support/desk';
+import {
+  expect,
+  expectAccessible,
+  expectNothingClipped,
+  january,
+  kmFromHome,
+  test,
+  useLargeText,
+} from './support/fixtures';
+
+const { jobLat: latitude, jobLng: longitude } = kmFromHome(3);
+test.use({ geolocation: { latitude, longitude, accuracy: 10 }, permissions: ['geolocation'] });
+
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+
+test.describe(() => {
+  test.use({ ownServer: true });
+
+  test('acceptance check 9: earning to payout, with the amount that the offer showed', async ({
+    page,
+    world,
+    helper,
+    browser,
+  }) => {
+    test.slow();
+    const offer = await world.postOffer({ endAt: january(11, '12:06'), hourlyRateCents: 3025 });
+    await page.goto(`/offer/${offer.id}`);
+    await expect(page.getByTestId('pay')).toContainText('R 144,03');
+    await tap(page, /^Accept/);
+    await tap(page, 'Yes, accept');
+    await expect(shown(page, offer.address)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Check in' })).toBeDisabled();
+
+    await world.setClock(january(11, '08:00'));
+    await page.reload();
+    await tap(page, 'Check in');
+    await expect(shown(page, 'In at 08:00')).toBeVisible();
+    await world.setClock(january(11, '12:06'));
+    await tap(page, 'Check out');
+    await tap(page, 'Yes, check out');
+    await tap(page, 'Open my wallet');
+    const [balances, rows] = [page.getByTestId('balances'), page.getByTestId('transaction')];
+    await expect(balances).toHaveText(/Available balanceR\s0,00Pending earningsR\s144,03/);
+    await expect(rows).toHaveText([/Job payR\s144,03.*Pending$/s]);
+
+    await world.setClock(january(13, '12:06'));
+    await page.reload();
+    await expect(balances).toHaveText(/Available balanceR\s144,03Pending earningsR\s0,00/);
+    await expect(rows).toHaveText([/Available$/]);
+
+    await world.setClock(january(15, '09:00'));
+    const desk = await openDesk(browser, world.origin);
+    await desk.goto('/desk/payouts');
+    await tap(desk, 'Make a batch');
+    await Promise.all([desk.waitForEvent('download'), tap(desk, 'Download the file')]);
+    await tap(desk, 'Mark the rest Paid');
+    await expect(desk.getByText('Marked Paid: 1.')).toBeVisible();
+    await desk.close();
+
+    await page.reload();
+    await expect(rows.first()).toHaveText(/PayoutR\s144,03.*5678Paid$/s);
+    await expectAccessible(page);
+    await useLargeText(page);
+    await expectNothingClipped(page);
+    expect(await helper.call('GET', '/me/deletion')).toMatchObject({ unpaidCents: 0 });
+  });
+});
+
+test('acceptance check 12: late cancel', async ({ page, world, helper }) => {
+  const offer = await world.postOffer({ startAt: january(8, '13:00'), endAt: january(8, '17:00') });
+  const job = await helper.call('POST', `/offers/${offer.id}/accept`);
+  await page.goto('/jobs');
+  await expect(page.getByTestId('job')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByTestId('job').click();
+  await expect(page.getByTestId('job-pay')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Cancel this job');
+  await expect(shown(page, 'This job starts within 24 hours')).toBeVisible();
+  await tap(page, 'Contact support');
+  await expect(page).toHaveURL(`/support?jobId=${job.id}`);
+  expect(await helper.call('GET', `/jobs/${job.id}`)).toMatchObject({ state: 'Scheduled' });
+});
+
+test('the address can be read days later, after a restart with no server', async ({
+  page,
+  world,
+  helper,
+}) => {
+  const offer = await world.postOffer();
+  const job = await helper.call('POST', `/offers/${offer.id}/accept`);
+  await page.goto('/jobs');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Jacaranda'));
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.clock.install({ time: Date.now() + 70 * 3_600_000 });
+  await page.goto(`/job/${job.id}`);
+  await expect(page.getByTestId('stale').filter({ visible: true })).toContainText(offer.address);
+  await expect(shown(page, /Ask Naledi to confirm/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Check in' })).toBeDisabled();
+  await useLargeText(page);
+  await expectNothingClipped(page);
+});

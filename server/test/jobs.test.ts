@@ -1,0 +1,161 @@
+import { beforeEach, expect, test, vi } from 'vitest';
+import { saveHouseholdKey } from '../src/modules/households/keys';
+import { staffAt } from './support/desk';
+import { home, ok, outcome, sast, serverForTests } from './support/server';
+import { alertsOf, atTheHouse, book, walletOf } from './support/work';
+
+const server = serverForTests();
+let her;
+beforeEach(async () => {
+  await server.setClock('2026-12-31 10:00');
+  her = await server.addHelper();
+});
+const north = (degrees) => ({ ...atTheHouse, lat: home.lat + degrees });
+
+test('check-in opens 15 minutes early, needs a good fix within 200 m, and repeats safely', async () => {
+  const job = await book(server, her);
+  await server.setClock('2027-01-11 07:44:59');
+  expect(await outcome(job.act('check-in', atTheHouse))).toBe('409 check_in_too_early');
+  expect(await outcome(job.household('confirm-check-in'))).toBe('409 check_in_too_early');
+  await server.setClock('2027-01-11 07:45:00');
+  expect(await outcome(job.act('check-out'))).toBe('409 not_checked_in');
+  expect((await job.act('check-in', north(0.00181))).body.details).toEqual({ distanceM: 201 });
+  const rough = { ...atTheHouse, accuracyM: 201 };
+  expect(await outcome(job.act('check-in', rough))).toBe('409 check_in_weak_fix');
+
+  const started = await ok(job.act('check-in', north(0.00179)));
+  expect(started).toMatchObject({ state: 'InProgress', checkInAt: sast('2027-01-11 07:45') });
+  await server.setClock('2027-01-11 09:00');
+  expect(await ok(job.act('check-in', north(1)))).toEqual(started);
+  expect(await outcome(job.act('cancel'))).toBe('409 job_started');
+});
+
+test('a job never checked in goes to the desk unpaid, until someone confirms that she came', async () => {
+  const job = await book(server, her);
+  await server.setClock('2027-01-11 12:00');
+  expect(await outcome(job.act('check-in', atTheHouse))).toBe('409 check_in_too_late');
+  expect(await outcome(job.household('cancel'))).toBe('409 job_started');
+  await server.setClock('2027-01-12 09:00');
+  expect(await walletOf(her)).toMatchObject({ transactions: [] });
+  expect(await ok(her.get('/jobs'))).toMatchObject({ jobs: [{ state: 'Scheduled' }], strikes: 0 });
+  expect((await staffAt(server.origin).open()).html).toContain(`/desk/jobs/${job.id}`);
+
+  expect(await ok(job.household('confirm-check-in'))).toMatchObject({ state: 'Completed' });
+  expect(await walletOf(her)).toMatchObject({ pendingCents: 14092 });
+});
+
+test('she can cancel until 24 hours before, and the offer reopens to everyone but her', async () => {
+  const early = await book(server, her, '2027-01-12 08:00');
+  const other = await server.addHelper();
+  await server.setClock('2027-01-11 07:59:59');
+  const cancelled = await ok(early.act('cancel'));
+  expect(cancelled).toMatchObject({ state: 'CancelledByHelper', address: null });
+  expect(await ok(early.act('cancel'))).toEqual(cancelled);
+  expect(await ok(her.get('/jobs'))).toMatchObject({ strikes: 1 });
+  const offer = `/offers/${early.offerId}`;
+  expect(await outcome(her.delete(`${offer}/decline`))).toBe('409 offer_gone');
+  expect(await outcome(her.post(`${offer}/accept`))).toBe('404 not_found');
+
+  const taken = await ok(other.post(`${offer}/accept`));
+  await server.setClock('2027-01-11 08:00:00');
+  expect((await other.post(`/jobs/${taken.id}/cancel`)).body).toMatchObject({
+    code: 'cancel_too_late',
+    details: { jobId: taken.id },
+  });
+  await staffAt(server.origin).submit(`/jobs/${taken.id}`, 'cancel-for-helper');
+  expect(await ok(other.get('/jobs'))).toMatchObject({ jobs: [{ address: null }], strikes: 0 });
+});
+
+test.each([
+  ['10:00:00', sast('2027-02-07 10:00')],
+  ['10:00:01', null],
+])('cancelling on 1, 10 and 31 January at %s pauses offers until %s', async (time, pausedUntil) => {
+  for (const moment of ['01 10:00', '10 10:00', `31 ${time}`]) {
+    await server.setClock(`2027-01-${moment}`);
+    await ok((await book(server, her, '2027-02-15 08:00')).act('cancel'));
+  }
+  expect(await ok(her.get('/me'))).toMatchObject({ pausedUntil });
+  const offer = await server.postOffer({ startAt: sast('2027-02-16 08:00') });
+  expect((await her.get(`/offers/${offer.id}`)).status).toBe(pausedUntil ? 404 : 200);
+  if (pausedUntil) await staffAt(server.origin).submit(`/helpers/${her.id}`, 'lift-pause');
+  await ok(her.get(`/offers/${offer.id}`));
+});
+
+test("a household's cancellation frees her time, is no strike, and reaches her though the first SMS fails", async () => {
+  const job = await book(server, her);
+  const send = vi.spyOn(server.services.sms, 'send').mockRejectedValueOnce(new Error('down'));
+  await ok(job.household('cancel'));
+  await ok(job.household('cancel'));
+  await expect.poll(() => send.mock.calls.length).toBe(1);
+  await server.setClock('2026-12-31 10:05');
+  await server.setClock('2026-12-31 11:00');
+  expect(await server.smsTo(her.phone)).toEqual([
+    { text: expect.stringContaining('11/1/2027 08:00 was cancelled') },
+  ]);
+  expect(await outcome(her.post(`/offers/${job.offerId}/accept`))).toBe('409 offer_gone');
+  await book(server, her);
+  expect(await ok(her.get('/jobs'))).toMatchObject({ strikes: 0 });
+
+  const [alert] = await alertsOf(her);
+  await ok((await server.addHelper()).post(`/alerts/${alert.id}/seen`));
+  expect(await alertsOf(her)).toMatchObject([{ kind: 'job_cancelled', subjectId: job.id }]);
+  await ok(her.post(`/alerts/${alert.id}/seen`));
+  expect(await alertsOf(her)).toEqual([]);
+});
+
+test.each([
+  [4.49, 4],
+  [4.5001, 5],
+])(
+  'a household %s km away learns %s km and her first name, even after she moves',
+  async (km, told) => {
+    const job = await book(server, her, undefined, { jobLat: home.lat + km / 111.19508 });
+    const profile = { firstName: 'Thandi', surname: 'Sample', language: 'en', skills: ['cooking'] };
+    await ok(her.put('/me/profile', { ...profile, homeLat: -26.3, homeLng: 28.1 }));
+    const offer = await ok(server.household.get(`/household/offers/${job.offerId}`));
+    expect(offer.job).toEqual({
+      id: job.id,
+      offerId: job.offerId,
+      state: 'Scheduled',
+      helperFirstName: 'Thandi',
+      distanceKm: told,
+      startAt: job.startAt,
+      endAt: job.endAt,
+      totalCents: 14092,
+      checkInAt: null,
+      checkOutAt: null,
+      disputeReason: null,
+    });
+  }
+);
+
+test('a job is a 404 to every other helper and every other household platform', async () => {
+  const job = await book(server, her);
+  const other = await server.addHelper();
+  await saveHouseholdKey(server.db, 'Rival', 'rival-key');
+  const rival = server.as('rival-key');
+  const answers = await Promise.all([
+    other.get(`/jobs/${job.id}`),
+    ...['check-in', 'check-out', 'cancel'].map((act) =>
+      other.post(`/jobs/${job.id}/${act}`, atTheHouse)
+    ),
+    rival.get(`/household/jobs/${job.id}`),
+    rival.get(`/household/offers/${job.offerId}`),
+    ...['confirm-check-in', 'cancel', 'dispute'].map((act) =>
+      rival.post(`/household/jobs/${job.id}/${act}`, { reason: 'Not done' })
+    ),
+  ]);
+  expect(answers.map(({ status }) => status)).toEqual(Array(9).fill(404));
+});
+
+test('her list holds every live job and pages through the rest', async () => {
+  const live = await book(server, her, '2027-01-04 08:00');
+  await server.db.execute(`
+    insert into jobs (offer_id, helper_id, state, start_at, end_at, distance_km, accepted_at)
+    select offer_id, helper_id, 'CancelledByHelper', start_at, end_at, 0, accepted_at
+    from jobs, generate_series(1, 32) where id = '${live.id}'`);
+  const first = await ok(her.get('/jobs'));
+  const second = await ok(her.get(`/jobs?cursor=${first.nextCursor}`));
+  expect([first.jobs.length, first.jobs[0].id, second.nextCursor]).toEqual([31, live.id, null]);
+  expect(new Set([...first.jobs, ...second.jobs].map(({ id }) => id)).size).toBe(33);
+});

@@ -1,0 +1,174 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { adjustPay } from '../src/modules/jobs/adjust-pay';
+import { resolveDispute } from '../src/modules/jobs/disputes';
+import { downloadBatch, makeBatch } from '../src/modules/wallet/batches';
+import { settlePayout } from '../src/modules/wallet/settle-payouts';
+import { ok, sast, serverForTests } from './support/server';
+import { atTheHouse, walletOf } from './support/work';
+
+const hour = 3_600_000;
+const week = 168 * hour;
+const aFriday = Date.parse(sast('2027-01-08 09:00'));
+const server = serverForTests('PostgreSQL');
+const sum = (rows) => rows.reduce((total, row) => total + (row.cents ?? row.amountCents), 0);
+const iso = (ms) => new Date(ms).toISOString();
+
+let now = aFriday + hour;
+const reached = new Set();
+
+/** One helper, played on the server and on a model that shares none of its code. */
+function history(her) {
+  const model = { jobs: [], credits: [], payouts: [] };
+  const unpaid = () => model.credits.filter((credit) => !credit.payout);
+  const first = (state) => model.jobs.find((job) => job.state === state);
+  const twice = (act) => Promise.all([act(), act()]);
+  const post = (job, action, body?) => her.post(`/jobs/${job.id}/${action}`, body);
+  const asHousehold = (job, action, body?) =>
+    server.household.post(`/household/jobs/${job.id}/${action}`, body);
+
+  function complete(job, at) {
+    Object.assign(job, { state: 'done', releasedAt: at + 48 * hour });
+    model.credits.push({ job, cents: job.cents, at: job.releasedAt });
+  }
+
+  async function jumpTo(then) {
+    const friday = then - ((then - aFriday) % week);
+    for (const job of model.jobs) {
+      if (job.state === 'working' && job.end + 12 * hour <= then) complete(job, job.end);
+    }
+    const due = unpaid().filter((credit) => credit.at <= friday);
+    if (friday > now && sum(due) >= 5000) {
+      const payout = { cents: sum(due), status: 'Pending', createdAt: iso(then) };
+      model.payouts.push(payout);
+      for (const credit of due) credit.payout = payout;
+    }
+    now = then;
+    await ok(server.open.put('/stand-in/clock', { now: iso(now) }));
+  }
+
+  const steps = {
+    async accept(n) {
+      const after = Math.max(now, ...model.jobs.map((job) => job.end));
+      const start = after - ((after - aFriday) % (24 * hour)) + (1 + (n % 2)) * 24 * hour;
+      const [hours, rate] = [1 + (n % 4), 3023 + n];
+      const end = start + hours * hour;
+      const offer = await server.postOffer({
+        startAt: iso(start),
+        endAt: iso(end),
+        hourlyRateCents: rate,
+        transportCents: 500,
+      });
+      const [{ body }] = await twice(() => her.post(`/offers/${offer.id}/accept`));
+      if (body.id)
+        model.jobs.push({ id: body.id, start, end, cents: hours * rate + 500, state: 'booked' });
+    },
+    async cancel(n) {
+      const job = first('booked');
+      if (!job) return;
+      const [{ status }] = await twice(() => (n % 2 ? post : asHousehold)(job, 'cancel'));
+      const isInTime = now < job.start - (n % 2 ? 24 * hour : 0);
+      expect(status).toBe(isInTime ? 200 : 409);
+      if (isInTime) reached.add((job.state = 'cancelled'));
+    },
+    async work(n) {
+      if (!first('booked')) await steps.accept(n);
+      const job = first('booked');
+      if (!job) return;
+      if (now < job.start) await jumpTo(job.start);
+      await twice(() =>
+        ok(now < job.end ? post(job, 'check-in', atTheHouse) : asHousehold(job, 'confirm-check-in'))
+      );
+      job.state = 'working';
+      await jumpTo(Math.max(now, job.end));
+      if (n % 4 === 0) return;
+      await twice(() => ok(post(job, 'check-out')));
+      if (job.state === 'working') complete(job, now);
+    },
+    async dispute() {
+      const job = model.jobs.findLast(({ state }) => state === 'done');
+      if (!job) return;
+      const [{ status }] = await twice(() => asHousehold(job, 'dispute', { reason: 'Unfinished' }));
+      expect(status).toBe(now < job.releasedAt ? 200 : 409);
+      if (status !== 200) return;
+      job.state = 'disputed';
+      model.credits.find((credit) => credit.job === job).at = Infinity;
+    },
+    async resolve(n) {
+      const job = first('disputed');
+      if (!job) return;
+      const cents = 1 + (n % 500);
+      await resolveDispute(server.db, job.id, new Date(now), { cents, reason: 'Agreed' });
+      reached.add((job.state = 'resolved'));
+      model.credits.push({ job, cents: -cents });
+      for (const credit of model.credits)
+        if (credit.job === job) credit.at = Math.max(now, job.releasedAt);
+    },
+    async adjust(n) {
+      const bonus = {
+        key: crypto.randomUUID(),
+        helperId: her.id,
+        jobId: null,
+        amountCents: n + 1,
+        reason: 'Fare',
+      };
+      await twice(() => adjustPay(server.db, bonus, new Date(now)));
+      model.credits.push({ cents: n + 1, at: now });
+    },
+    jump: (n) => jumpTo(now + (1 + (n % 200)) * hour),
+    async settle(n) {
+      const payout = model.payouts.find(({ status }) => status === 'Pending');
+      if (!payout) return;
+      const { id } = (await transactions()).find(
+        (row) => row.type === 'Payout' && row.createdAt === payout.createdAt
+      );
+      if (!payout.isExported) {
+        await downloadBatch(server.services, await makeBatch(server.db, new Date(now)));
+        for (const each of model.payouts) each.isExported = true;
+      }
+      reached.add((payout.status = n % 2 ? 'Paid' : 'Failed'));
+      await twice(() => settlePayout(server.db, id, { status: payout.status }, new Date(now)));
+      if (payout.status === 'Paid') return;
+      for (const credit of model.credits)
+        if (credit.payout === payout) Object.assign(credit, { payout: null, at: now });
+    },
+  };
+
+  async function transactions(cursor = '') {
+    const page = await ok(her.get(`/wallet?cursor=${cursor}`));
+    return [...page.transactions, ...(page.nextCursor ? await transactions(page.nextCursor) : [])];
+  }
+
+  async function check() {
+    const [wallet, rows] = await Promise.all([walletOf(her), transactions()]);
+    const earned = sum(rows.filter(({ type }) => type !== 'Payout'));
+    const paid = sum(rows.filter(({ type, status }) => type === 'Payout' && status === 'Paid'));
+    expect(earned).toBe(wallet.pendingCents + wallet.availableCents + wallet.inFlightCents + paid);
+    expect({ ...wallet, earned }).toMatchObject({
+      earned: sum(model.credits),
+      pendingCents: sum(unpaid().filter(({ at }) => at > now)),
+      availableCents: sum(unpaid().filter(({ at }) => at <= now)),
+      inFlightCents: sum(model.payouts.filter(({ status }) => status === 'Pending')),
+    });
+  }
+  return { steps, check };
+}
+
+test('in random histories, all she earned is always pending, available, in flight or paid', async () => {
+  const names = 'accept cancel work work dispute resolve adjust jump settle'.split(' ');
+  const step = fc.tuple(fc.constantFrom(...names), fc.noBias(fc.nat(999)));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.noBias(fc.array(step, { minLength: 60, maxLength: 60 })),
+      async (played) => {
+        const { steps, check } = history(await server.addHelper());
+        for (const [name, n] of played) {
+          await steps[name](n);
+          await check();
+        }
+      }
+    ),
+    { seed: 2027, numRuns: 3, endOnFailure: true }
+  );
+  expect([...reached].sort()).toEqual(['Failed', 'Paid', 'cancelled', 'resolved']);
+});
