@@ -8,7 +8,11 @@ import type { Thread } from './thread';
 
 /** What a household sent her is filed under her account too, but is not hers to pass on. */
 export async function keepOwnUploads(tx: Database, helperId: string, photoIds: string[]) {
-  const fromHousehold = and(inArray(messages.photoId, photoIds), eq(messages.sender, 'household'));
+  const fromHousehold = and(
+    eq(messages.helperId, helperId),
+    inArray(messages.photoId, photoIds),
+    eq(messages.sender, 'household')
+  );
   if (await tx.$count(messages, fromHousehold)) {
     throw new Refusal('not_found', { field: 'photo' }, 'That photo is not one of your uploads.');
   }
