@@ -4,28 +4,31 @@ import { install } from './steps/install.js';
 import { chromium, ensurePrograms, postgres } from './steps/programs.js';
 import { exitWith, run, StepFailure, withProgress } from './steps/run.js';
 
-// Longest first. Each of these keeps about one core busy.
-const codeChecks = {
-  // Metro writes generated files, so only one export runs at a time.
+let webBuild;
+const webAppBuilt = () => (webBuild ??= buildWebApp());
+
+/** Each free lane takes the next of these. */
+const steps = {
   bundles: {
-    before: buildWebApp,
+    before: webAppBuilt,
     command: 'cd mobile && expo export --platform android --platform ios --output-dir .expo/phones',
   },
+  server: { needs: postgres, command: 'vitest run --project core --project server' },
   lint: { command: 'npm run -s lint' },
   types: { command: 'npm run -s types' },
   format: { command: 'prettier --check .' },
-};
-
-// Each of these keeps about two cores busy.
-const suites = {
-  browser: { needs: chromium, before: buildWebApp, command: 'npm run -s test:browser' },
-  server: { needs: postgres, command: 'vitest run --project core --project server' },
-  screens: { command: 'npm run -s test:screens' },
   faults: { needs: postgres, command: 'vitest run --project faults' },
+  browser: { needs: chromium, before: webAppBuilt, command: 'npm run -s test:browser' },
+  // Jest rewrites the generated assets that an export reads.
+  screens: { before: () => started.bundles, command: 'npm run -s test:screens' },
 };
 
-const steps = { ...codeChecks, ...suites };
+// Most steps use more than one core for part of their time.
+const laneCount = Math.max(2, Math.floor(availableParallelism() / 2));
+
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(steps);
+const waiting = Object.keys(steps).filter((name) => chosen.includes(name));
+const started = {};
 const failures = [];
 
 async function runStep(name) {
@@ -33,19 +36,15 @@ async function runStep(name) {
   try {
     await before?.();
     const output = await withProgress(name, () => run(command));
-    if (name in suites) console.log(output.trimEnd().split('\n').slice(-6).join('\n'));
+    for (const count of output.match(/^.*\d+ (passed|skipped).*/gm) ?? []) console.log(count);
   } catch (error) {
     console.log(error.message);
     failures.push(name);
   }
 }
 
-async function runInLanes(group, laneCount) {
-  const waiting = Object.keys(group).filter((name) => chosen.includes(name));
-  async function lane() {
-    while (waiting.length > 0) await runStep(waiting.shift());
-  }
-  await Promise.all(Array.from({ length: Math.max(1, laneCount) }, lane));
+async function runLane() {
+  for (let name; (name = waiting.shift());) await (started[name] = runStep(name));
 }
 
 async function setUp() {
@@ -58,9 +57,10 @@ async function setUp() {
 }
 
 await setUp().catch(exitWith);
-await runInLanes(codeChecks, availableParallelism());
-await runInLanes(suites, Math.floor(availableParallelism() / 2));
+await Promise.all(Array.from({ length: laneCount }, runLane));
 
 if (failures.length > 0) console.log(`\nFailed: ${failures.join(', ')}`);
-console.log(`steps: ${chosen.length - failures.length} passed, ${failures.length} failed`);
+console.log(
+  `steps: ${Object.keys(started).length - failures.length} passed, ${failures.length} failed`
+);
 process.exitCode = failures.length > 0 ? 1 : 0;

@@ -29,6 +29,8 @@ export async function serveWebApp(app: FastifyInstance) {
   });
   await app.register(serveStatic, {
     root: webBuildFolder,
+    // A wildcard would also take the unknown addresses under /api and /desk.
+    wildcard: false,
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
