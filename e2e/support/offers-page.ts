@@ -1,4 +1,10 @@
 import { expect, type Page } from '@playwright/test';
+import { january } from './world';
+
+export const morningOf = (day: number) => ({
+  startAt: january(day, '08:00'),
+  endAt: january(day, '12:00'),
+});
 
 /** The parts of the offers screen and of the hours screen that opens from it. */
 export function offersPage(page: Page) {
