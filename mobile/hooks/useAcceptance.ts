@@ -25,7 +25,6 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
   const jobs = useJobs();
   // An accept left the phone and no answer came, so the job may be hers.
   const [unanswered, setUnanswered] = useState(false);
-  const [accepted, setAccepted] = useState<Job>();
 
   async function acceptOrFindOut() {
     try {
@@ -43,7 +42,6 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
     send: acceptOrFindOut,
     onSuccess(job) {
       keepJob(queryClient, job);
-      setAccepted(job);
       dropFromOffers(queryClient, offerId);
       announce({ message: t('offer.accept.won'), tone: 'success' });
       // Offers at the same time no longer match her.
@@ -76,7 +74,7 @@ export function useAcceptance(offerId: string, lapsed: boolean) {
     error: write.error,
     failure: write.failure,
     unanswered,
-    job: accepted ?? jobFrom(offerId, jobs.data) ?? jobFrom(offerId, lastWord.data),
+    job: jobFrom(offerId, jobs.data),
     lost: lapsed && !write.busy && (unanswered ? lastWord.isSuccess : !jobs.isFetching),
   };
 }

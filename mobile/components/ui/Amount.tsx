@@ -46,7 +46,7 @@ export function AmountPanel({ label, cents, tone = 'accent', children, testID }:
   return (
     <View
       testID={testID}
-      className="gap-1.5 rounded-card p-4"
+      className="gap-1 rounded-card p-4"
       style={{ backgroundColor: toneTint[tone] }}>
       <View>
         <Text variant="small" tone="muted">

@@ -14,7 +14,7 @@ const icons = {
 
 export type Notice = { message: string; tone?: keyof typeof icons; action?: Action };
 
-/** Drops in under the header, which leaves the back arrow free. */
+/** Lies over the header, so that it hides nothing she is reading. Taps pass through it. */
 export function NoticeBar({ notice, onDone }: { notice: Notice; onDone: () => void }) {
   const { message, tone = 'ink', action } = notice;
   const insets = useSafeAreaInsets();
@@ -22,8 +22,8 @@ export function NoticeBar({ notice, onDone }: { notice: Notice; onDone: () => vo
     <View
       role="alert"
       pointerEvents="box-none"
-      className="absolute inset-x-3 min-h-14 flex-row items-center rounded-card"
-      style={{ top: insets.top + 60, backgroundColor: toneColor[tone] }}>
+      className="absolute inset-x-1 min-h-12 flex-row items-center rounded-card"
+      style={{ top: insets.top + 4, backgroundColor: toneColor[tone] }}>
       <View pointerEvents="none" className="flex-1 flex-row items-center gap-3 p-3">
         <Icon name={icons[tone]} tone="inverse" />
         <Text tone="inverse" className="flex-1">

@@ -6,7 +6,11 @@ import { world } from './world';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-beforeEach(() => world.begin());
+beforeEach(async () => {
+  // Real timers and a real server update the screen at any moment, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await world.begin();
+});
 
 afterEach(async () => {
   cleanup();
