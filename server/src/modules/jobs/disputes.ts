@@ -28,7 +28,7 @@ export function disputeJob(db: Database, party: Party, jobId: string, reason: st
     if (!isPending || job.disputeReason !== null) throw new Refusal('dispute_closed');
 
     await moveJobs(tx, 'dispute', eq(jobs.id, jobId), { disputeReason: maskPhoneNumbers(reason) });
-    await setJobPayAvailableAt(tx, jobId, null);
+    await setJobPayAvailableAt(tx, job, null);
     await raiseAlerts(tx, now, { ...about(job), kind: 'job_disputed' });
   });
 }
@@ -50,7 +50,7 @@ export function resolveDispute(db: Database, jobId: string, now: Date, reduction
     }
     await moveJobs(tx, 'resolve', eq(jobs.id, jobId));
     const worked = await readWorkedJobs(tx, [jobId]).then(found);
-    await setJobPayAvailableAt(tx, jobId, payReleasedAt(worked, now));
+    await setJobPayAvailableAt(tx, job, payReleasedAt(worked, now));
 
     const { totalCents: amountCents } = await readPayFor(tx, helperId, jobId);
     await clearAlerts(tx, helperId, { kind: 'job_disputed', subjectId: jobId });

@@ -16,7 +16,13 @@ export async function readWorkedJobs(tx: Database, jobIds: string[]) {
   const toppedUp = tx
     .select({ cents: sumOfEntries() })
     .from(ledgerEntries)
-    .where(and(eq(ledgerEntries.jobId, jobs.id), isNotNull(ledgerEntries.minWageCentsPerHour)));
+    .where(
+      and(
+        eq(ledgerEntries.helperId, jobs.helperId),
+        eq(ledgerEntries.jobId, jobs.id),
+        isNotNull(ledgerEntries.minWageCentsPerHour)
+      )
+    );
   const rows = await tx
     .select({
       job: jobs,

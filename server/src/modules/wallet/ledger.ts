@@ -50,9 +50,15 @@ export function readPayFor(db: Database, helperId: string, jobId: string | null)
 }
 
 /** Null holds a job's pay for a dispute; an instant releases it. */
-export async function setJobPayAvailableAt(tx: Database, jobId: string, availableAt: Date | null) {
+export async function setJobPayAvailableAt(
+  tx: Database,
+  job: { id: string; helperId: string },
+  availableAt: Date | null
+) {
   await tx
     .update(ledgerEntries)
     .set({ availableAt })
-    .where(and(eq(ledgerEntries.jobId, jobId), isUnpaid));
+    .where(
+      and(eq(ledgerEntries.helperId, job.helperId), eq(ledgerEntries.jobId, job.id), isUnpaid)
+    );
 }

@@ -24,6 +24,7 @@ async function payOut(tx: Database, scope: Scope, now: Date) {
         where ${isDue} group by helper_id) balance
       join bank_accounts using (helper_id)
       where verified and cents >= ${runAt ? minimumPayoutCents : 1}
+      order by helper_id
       returning id, helper_id),
     carried as (
       update ledger_entries entry set payout_id = made.id
@@ -47,6 +48,8 @@ export function runFridayPayouts(db: Database, now: Date) {
       where exists (select from ledger_entries) on conflict do nothing`);
     if (!rowCount) return 0;
     await lockWholeLedger(tx);
+    // The default 4 MB would send a large run's joins to disk.
+    await tx.execute(sql`set local work_mem = '128MB'`);
     return payOut(tx, { runAt }, now);
   });
 }
