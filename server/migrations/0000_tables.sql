@@ -247,8 +247,8 @@ CREATE TABLE "wage_floors" (
 );
 --> statement-breakpoint
 CREATE TABLE "ledger_entries" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"key" text NOT NULL,
+	"key" text PRIMARY KEY NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"helper_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"amount_cents" integer NOT NULL,
@@ -258,8 +258,7 @@ CREATE TABLE "ledger_entries" (
 	"min_wage_cents_per_hour" integer,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"available_at" timestamp (3) with time zone,
-	"payout_id" uuid,
-	CONSTRAINT "ledger_entries_key_unique" UNIQUE("key")
+	"payout_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "payout_batches" (
@@ -335,7 +334,6 @@ CREATE INDEX "tokens_expires_at_index" ON "tokens" USING btree ("expires_at");--
 CREATE INDEX "support_queue_waiting_since_index" ON "support_queue" USING btree ("waiting_since");--> statement-breakpoint
 CREATE UNIQUE INDEX "id_submissions_one_pending" ON "id_submissions" USING btree ("helper_id") WHERE status = 'Pending';--> statement-breakpoint
 CREATE INDEX "ledger_entries_helper_id_created_at_id_index" ON "ledger_entries" USING btree ("helper_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "ledger_entries_job_id_index" ON "ledger_entries" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "ledger_unpaid" ON "ledger_entries" USING btree ("helper_id","available_at","amount_cents") WHERE payout_id is null;--> statement-breakpoint
 CREATE INDEX "payouts_helper_id_created_at_id_index" ON "payouts" USING btree ("helper_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "payouts_batch_number_status_index" ON "payouts" USING btree ("batch_number","status");

@@ -10,13 +10,16 @@ const herId = () =>
     .notNull()
     .references(() => helpers.id);
 
-/** What she has earned. A row is never deleted and its amount never changes. */
+/**
+ * What she has earned. A row is never deleted and its amount never changes. Rows are found through
+ * their helper, because a Friday run pays for every further index once for each row.
+ */
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
-    id: randomId(),
     /** What the row is for, such as "earning:<job id>", so that a repeat adds nothing. */
-    key: text().notNull().unique(),
+    key: text().primaryKey(),
+    id: uuid().notNull().defaultRandom(),
     helperId: herId(),
     type: text({ enum: entryTypes }).notNull(),
     amountCents: integer().notNull(),
@@ -33,7 +36,6 @@ export const ledgerEntries = pgTable(
   },
   (table) => [
     index().on(table.helperId, table.createdAt, table.id),
-    index().on(table.jobId),
     index('ledger_unpaid')
       .on(table.helperId, table.availableAt, table.amountCents)
       .where(sql`payout_id is null`),
