@@ -34,6 +34,7 @@ export function PhotoRow(props: PhotoRowProps) {
           </Text>
         </View>
       </View>
+      {children}
       {/* Large and uncropped, so that she sees a blur or a missing corner before staff do. */}
       {photo && (
         <Image
@@ -44,7 +45,6 @@ export function PhotoRow(props: PhotoRowProps) {
           style={{ height: 168 }}
         />
       )}
-      {children}
       <ActionButton
         variant="secondary"
         icon="camera-outline"
