@@ -1,6 +1,7 @@
 import { signInEndpoints } from '@dwj/core/contract/sign-in';
 import { hourMs } from '@dwj/core/rules/local-time';
 import { serve, type Routes } from '../../http/serve';
+import { addressOf } from '../../limits/address';
 import { allowance } from '../../limits/allowance';
 import { sendCode } from './codes';
 import { refreshSession, signOut } from './sessions';
@@ -13,7 +14,7 @@ export const signInRoutes: Routes = (api, services) => {
   const { db, clock, limitsByAddress } = services;
 
   serve(api, signInEndpoints.sendCode, async ({ body, request }) => {
-    if (limitsByAddress) await sendsFromAddress.spend(db, request.ip, clock.now());
+    if (limitsByAddress) await sendsFromAddress.spend(db, addressOf(request), clock.now());
     return sendCode(services, body.phone, 'sign-in');
   });
   serve(api, signInEndpoints.verify, ({ body }) => signIn(services, body.phone, body.code));
