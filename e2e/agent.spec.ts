@@ -78,6 +78,8 @@ test('an agent registers a helper, who then signs in and finds the account ready
 
   await desk.goto('/desk');
   await desk.getByRole('link', { name: 'Lindiwe Khumalo', exact: true }).click();
+  await desk.getByRole('button', { name: 'Approve' }).waitFor();
+  await desk.getByRole('link', { name: 'Lindiwe Khumalo' }).first().click();
   await expect(desk.getByText('Sipho Dube')).toBeVisible();
   await desk.close();
 });
