@@ -137,6 +137,38 @@ test('after a Friday of downtime, one payout holds only what was Available at 09
   expect(await walletOf(her)).toMatchObject({ availableCents: 14092, pendingCents: 0 });
 });
 
+test('staff confirm, dispute, adjust and settle from the desk, and take off only unpaid money', async () => {
+  const [job, dropped] = [await book(server, her), await book(server, her, '2027-01-12 08:00')];
+  const [jobPage, herPage] = [`/jobs/${job.id}`, `/helpers/${her.id}`];
+  const adjust = (page, amount) => desk.submit(page, 'adjust-pay', { amount, reason: 'Taxi fare' });
+  await server.setClock('2027-01-12 13:00');
+  await desk.submit(`/jobs/${dropped.id}`, 'cancel-for-household');
+  expect(await dropped.read()).toMatchObject({ state: 'CancelledByHousehold' });
+  await desk.submit(jobPage, 'confirm-check-in');
+  await desk.submit(jobPage, 'dispute-job', { reason: 'Checking the hours' });
+  await desk.submit(jobPage, 'resolve-dispute');
+  await adjust(jobPage, '-R 0,92');
+  await adjust(herPage, '36,50');
+  expect((await adjust(herPage, '-36,51')).error).toContain('At most R 36,50');
+  expect(await walletOf(her)).toMatchObject({ pendingCents: 14000, availableCents: 3650 });
+
+  await server.setClock('2027-01-15 09:00');
+  expect((await adjust(jobPage, '-1')).error).toContain('At most R 0,00');
+  const [failed] = await payoutsOf(her);
+  await desk.submit(`/payouts/${failed.id}`, 'mark-payout-failed', { reason: 'Account closed' });
+  await server.setClock('2027-01-22 09:00');
+  const [again] = await payoutsOf(her);
+  await desk.submit(
+    (await desk.submit('/payouts', 'make-payout-batch')).path,
+    'download-payout-batch'
+  );
+  await desk.submit(`/payouts/${again.id}`, 'mark-payout-paid');
+  expect(await payoutsOf(her)).toMatchObject([
+    { amountCents: 17650, status: 'Paid' },
+    { amountCents: 17650, status: 'Failed' },
+  ]);
+});
+
 test('her transactions page through earnings and payouts, newest first, with none lost', async () => {
   await server.db.execute(`
     insert into ledger_entries (key, helper_id, type, amount_cents, created_at, available_at)
