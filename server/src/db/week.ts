@@ -1,5 +1,11 @@
 import type { Block } from '@dwj/core/rules/availability';
-import { minutesPerDay, toClockTime, toMinuteOfDay } from '@dwj/core/rules/local-time';
+import {
+  minutesPerDay,
+  startOfLocalWeek,
+  toClockTime,
+  toMinuteOfDay,
+} from '@dwj/core/rules/local-time';
+import { sql } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 // A block is stored as a range of half minutes since Monday 00:00 that stops half a minute early.
@@ -32,3 +38,17 @@ export const slotInWeek = customType<{ data: Block; driverData: string }>({
   dataType: () => 'int4range',
   toDriver: toRange,
 });
+
+const halfMinutesPerWeek = 2 * 7 * minutesPerDay;
+const someMondayInSeconds = startOfLocalWeek(0) / 1000;
+
+/** The first moment, at or after `instant`, that lies in a block of `week`. Both are SQL. */
+export function nextMomentIn(week: string, instant: string) {
+  const elapsed = `floor((date_part('epoch', ${instant}) - (${someMondayInSeconds})) / 30)::bigint`;
+  const position = `(${elapsed} % ${halfMinutesPerWeek})::int`;
+  const next = `coalesce(
+    lower(${week} * int4multirange(int4range(${position}, null))),
+    lower(${week}) + ${halfMinutesPerWeek})`;
+  return sql.raw(`greatest(${instant},
+    to_timestamp(${someMondayInSeconds} + (${elapsed} + ${next} - ${position}) * 30::float8))`);
+}

@@ -1,12 +1,8 @@
 import type { LiveEvent } from '@dwj/core/contract/live';
-import { eq } from 'drizzle-orm';
 import { sendEvent, type SocketGroups } from '../../http/sockets';
-import { found } from '../../refusal';
 import type { Services } from '../../services';
 import { findWhoKnewOf, findWhomToAlert } from '../matching/audience';
-import { cardColumns, toOffer } from '../matching/offer-card';
-import { offers } from '../offers/tables';
-import { readFloorForOffer } from '../wages/floors';
+import { readCard, toOffer } from '../matching/offer-card';
 
 /** Passes server events on to those helpers who are connected to this process. */
 export function relayEvents({ db, clock, events }: Services, byHelper: SocketGroups) {
@@ -19,14 +15,9 @@ export function relayEvents({ db, clock, events }: Services, byHelper: SocketGro
     const audience = await findWhomToAlert(db, offerId, now);
     const connected = audience.filter(({ helperId }) => byHelper.has(helperId));
     if (connected.length === 0) return;
-    const card = await db
-      .select(cardColumns)
-      .from(offers)
-      .where(eq(offers.id, offerId))
-      .then(found);
-    const floor = await readFloorForOffer(db, card.startAt, now);
+    const card = await readCard(db, offerId, now);
     for (const { helperId, km } of connected) {
-      tell(helperId, { type: 'offer.new', offer: toOffer(card, km, floor) });
+      tell(helperId, { type: 'offer.new', offer: toOffer(card, km) });
     }
   }
 

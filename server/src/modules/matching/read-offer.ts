@@ -4,8 +4,8 @@ import { found, Refusal } from '../../refusal';
 import { findJobFromOffer } from '../jobs/queries';
 import { stateAt } from '../offers/offer-state';
 import { offers } from '../offers/tables';
-import { toOffer } from './offer-card';
-import { floor, isFreeTime, isLawful, km, oneSeeker, suitsHer } from './rule';
+import { cardColumns, toOffer } from './offer-card';
+import { isFreeTime, isLawful, km, oneSeeker, suitsHer } from './rule';
 
 /** The offer as she sees it, or the refusal that says why she cannot have it. */
 export async function readOffer(db: Database, helperId: string, offerId: string, now: Date) {
@@ -17,16 +17,17 @@ export async function readOffer(db: Database, helperId: string, offerId: string,
 
   const fit = await db
     .select({
+      card: cardColumns,
       km: sql<number>`${km}`,
-      floor,
       isLawful: sql<boolean>`${isLawful}`,
       isFreeTime: sql<boolean>`${isFreeTime}`,
     })
-    .from(sql`${oneSeeker()}, offers o`)
+    .from(sql`${oneSeeker()} cross join offers o`)
+    .innerJoin(offers, sql`${offers.id} = o.id`)
     .where(sql`o.id = ${offerId} and ${suitsHer}`)
     .execute({ helperId, now: now.toISOString() })
     .then(found);
   if (!fit.isLawful) throw new Refusal('offer_gone');
   if (!fit.isFreeTime) throw new Refusal('schedule_clash');
-  return toOffer(offer, fit.km, fit.floor);
+  return toOffer(fit.card, fit.km);
 }

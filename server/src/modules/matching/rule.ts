@@ -22,10 +22,9 @@ export const seekers = sql`
     and (paused_until is null or paused_until <= ${now})`;
 
 export const km = kmBetweenRows('o', 'h');
-export const floor = floorForOffer(sql`o.start_at`, now);
 
 export const isOpen = sql`o.state = 'Open' and o.expires_at > ${now}`;
-export const isLawful = sql`o.hourly_rate_cents >= ${floor}`;
+export const isLawful = sql`o.hourly_rate_cents >= ${floorForOffer(sql`o.start_at`, now)}`;
 export const isNear = sql`${km} <= h.radius_km`;
 export const isInHerHours = sql`h.availability @> o.slot`;
 export const isFreeTime = sql`not h.busy && tstzrange(o.start_at, o.end_at)`;

@@ -1,32 +1,23 @@
 import type { Terms } from '@dwj/core/contract/terms';
-import { minutesBetween } from '@dwj/core/rules/local-time';
+import { sql } from 'drizzle-orm';
+import { isoText } from '../../db/columns';
 import { offers } from './tables';
 
-/** The columns of an offer that a helper may see before she accepts. */
+/** The parts of an offer that a helper may see before she accepts, as the API writes them. */
 export const termColumns = {
   householdFirstName: offers.householdFirstName,
   householdRating: offers.householdRating,
   suburb: offers.suburb,
-  startAt: offers.startAt,
-  endAt: offers.endAt,
+  startAt: isoText(offers.startAt),
+  endAt: isoText(offers.endAt),
+  hours: sql<number>`round(date_part('epoch', ${offers.endAt} - ${offers.startAt}) / 36) / 100`,
   hourlyRateCents: offers.hourlyRateCents,
   transportCents: offers.transportCents,
   totalCents: offers.totalCents,
   tasks: offers.tasks,
 };
 
-type TermsRow = Pick<typeof offers.$inferSelect, keyof typeof termColumns>;
-
-export const toTerms = (row: TermsRow, distanceKm: number): Terms => ({
-  householdFirstName: row.householdFirstName,
-  householdRating: row.householdRating,
-  suburb: row.suburb,
+export const toTerms = (row: Omit<Terms, 'distanceKm'>, distanceKm: number): Terms => ({
+  ...row,
   distanceKm,
-  startAt: row.startAt.toISOString(),
-  endAt: row.endAt.toISOString(),
-  hours: Math.round((minutesBetween(row.startAt, row.endAt) / 60) * 100) / 100,
-  hourlyRateCents: row.hourlyRateCents,
-  transportCents: row.transportCents,
-  totalCents: row.totalCents,
-  tasks: row.tasks,
 });
