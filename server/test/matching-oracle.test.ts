@@ -31,17 +31,15 @@ const dayOfBlocks = fc
         ],
       ][shape]
   );
-const week = fc
-  .array(dayOfBlocks, { minLength: 7, maxLength: 7 })
-  .map((days) =>
-    days.flatMap((blocks, place) =>
-      blocks.map(([from, to]) => ({
-        weekday: place + 1,
-        start: toClockTime(from * 30),
-        end: toClockTime(to * 30),
-      }))
-    )
-  );
+const week = fc.array(dayOfBlocks, { minLength: 7, maxLength: 7 }).map((days) =>
+  days.flatMap((blocks, place) =>
+    blocks.map(([from, to]) => ({
+      weekday: place + 1,
+      start: toClockTime(from * 30),
+      end: toClockTime(to * 30),
+    }))
+  )
+);
 const many = (count, fields) => fc.array(fc.record(fields), { minLength: count, maxLength: count });
 const worlds = fc.record({
   centre: fc.constantFrom([-26.2, 28], [-33.9, 18.7], [-23.9, 29.45]),
