@@ -10,7 +10,7 @@ import { newClientId } from '~/utils/new-client-id';
 import { isRefusal } from '~/utils/request-failure';
 import { useDraft } from './useDraft';
 import { keptPhoto, usePhotoPicker } from './usePhotoPicker';
-import { reportsQuery } from './useReports';
+import { reportsQuery } from './useSentReports';
 import { useWrite } from './useWrite';
 
 const reportDraft = z.object({

@@ -6,14 +6,14 @@ import { EmptyState } from '~/components/ui/EmptyState';
 import { QueryState } from '~/components/ui/QueryState';
 import { Screen } from '~/components/ui/Screen';
 import { useReportDrafts } from '~/hooks/useReportDraft';
-import { useReports } from '~/hooks/useReports';
+import { useSentReports } from '~/hooks/useSentReports';
 
 const writeReport = (jobId?: string) =>
   router.push({ pathname: '/report/new', params: jobId ? { jobId } : {} });
 
 export default function ReportsScreen() {
   const { t } = useTranslation();
-  const reports = useReports();
+  const reports = useSentReports();
   const [drafts] = useReportDrafts();
   return (
     <Screen

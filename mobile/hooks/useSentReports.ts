@@ -10,5 +10,5 @@ export const reportsQuery = infiniteQueryOptions({
   getNextPageParam: (page) => page.nextCursor,
 });
 
-export const useReports = () =>
+export const useSentReports = () =>
   useInfiniteQuery({ ...reportsQuery, select: ({ pages }) => pages.flatMap((p) => p.reports) });
