@@ -11,6 +11,7 @@ import { answerUnreadableAddress } from './http/errors';
 import { healthRoute } from './http/health';
 import { describeApi } from './http/openapi';
 import type { Routes } from './http/serve';
+import { dropSocket } from './http/sockets';
 import { serveWebApp } from './http/web-app';
 import { routes, sweeps } from './modules';
 import { findHousehold } from './modules/households/keys';
@@ -45,7 +46,10 @@ export async function buildApp(appParts: AppParts, modeRoutes?: Routes) {
     audience === 'household' ? findHousehold(db, token) : findSignedIn(services, token);
 
   await beforeRoutes?.(app);
-  await app.register(websocket, { options: { maxPayload: maxSocketFrameBytes } });
+  await app.register(websocket, {
+    options: { maxPayload: maxSocketFrameBytes },
+    errorHandler: dropSocket,
+  });
   app.register(
     async (api) => {
       await setUpApi(api, services.clock, findCaller);

@@ -14,10 +14,11 @@ export class Refusal extends Error {
   }
 }
 
-export function refuseUntil(code: RefusalCode, until: Date, now: Date) {
-  const retryAfterSeconds = Math.ceil((until.getTime() - now.getTime()) / 1000);
-  return new Refusal(code, { retryAfterSeconds });
-}
+export const secondsUntil = (until: Date, now: Date) =>
+  Math.ceil((until.getTime() - now.getTime()) / 1000);
+
+export const refuseUntil = (code: RefusalCode, until: Date, now: Date) =>
+  new Refusal(code, { retryAfterSeconds: secondsUntil(until, now) });
 
 /** The first row, or a 404 when the query found nothing of hers. */
 export function found<Row>([row]: Row[]) {

@@ -133,6 +133,14 @@ test('the log tells what failed, without codes, tokens or personal data', async 
   expect(log.replace(/"(time|pid)":\d+/g, '')).not.toContain(code);
 });
 
+test('an oversized socket frame closes its socket, and is not logged as a fault', async () => {
+  const { log, signIn } = await startLive();
+  const { socket, closed } = await (await signIn()).openSocket('/support/chat');
+  socket.send('x'.repeat(17_000));
+  expect(await closed).toBe(1009);
+  expect(log.filter((line) => line.includes('"fault"'))).toEqual([]);
+});
+
 describe('rate limits', () => {
   test('one account is limited across two servers, and no other is', async () => {
     const [first, second] = await Promise.all([startLive(), startLive()]);
@@ -151,6 +159,34 @@ describe('rate limits', () => {
 
     clock.mockReturnValue(new Date(Date.now() + 60_000));
     await ok(ask());
+  });
+
+  test('unknown tokens are limited by address, and helpers at that address carry on', async () => {
+    const live = await startLive();
+    const helper = await live.signIn();
+    const clock = vi.spyOn(systemClock, 'now').mockReturnValue(new Date());
+    onTestFinished(() => clock.mockRestore());
+
+    const limit = requestsPerMinute['turned-away'];
+    let tried = 0;
+    const guess = () => apiClient(live.origin, `guess-${tried}`).get('/me');
+    while (tried < 2 * limit && (await guess()).status === 401) tried++;
+    expect(tried).toBeGreaterThanOrEqual(limit);
+    expect(tried).toBeLessThan(limit + requestsPerBatch);
+    expect((await guess()).headers.get('retry-after')).toBe('60');
+    await ok(helper.get('/me'));
+    await live.signIn();
+
+    // An expired token is unknown too. The app renews it when it reads this code.
+    await live.db.execute(sql`delete from tokens where kind = 'access'`);
+    expect(await outcome(helper.get('/me'))).toBe('429 signed_out');
+    const renewed = await ok(
+      live.open.post('/auth/refresh', { refreshToken: helper.refreshToken })
+    );
+    await ok(apiClient(live.origin, renewed.accessToken).get('/me'));
+
+    clock.mockReturnValue(new Date(Date.now() + 60_000));
+    expect((await guess()).status).toBe(401);
   });
 
   test('a forwarded address counts only when a trusted proxy names it', async () => {

@@ -43,6 +43,16 @@ export function sendEvent(socket: WebSocket, event: { type: string }) {
   else socket.send(JSON.stringify(event));
 }
 
+/** A frame that is too large or malformed is its sender's mistake, so it is not logged as a fault. */
+export function dropSocket(
+  error: NodeJS.ErrnoException,
+  socket: WebSocket,
+  { log }: FastifyRequest
+) {
+  if (!error.code?.startsWith('WS_ERR_')) log.error(error);
+  socket.terminate();
+}
+
 interface SocketRoute<Params, Admitted> {
   path: string;
   params?: z.ZodType<Params>;

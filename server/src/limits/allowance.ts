@@ -16,22 +16,30 @@ interface Limit {
 /** A rate limit kept in the database, so that it holds across processes. */
 export function allowance({ name, times, perMs, refusal = 'too_many_requests' }: Limit) {
   const keyOf = (who: string) => `${name}:${who}`;
+
+  /** Counts one use. Past the limit, gives the moment when the limit lifts. */
+  async function count(db: Database, who: string, now: Date) {
+    const isOver = lte(allowances.resetsAt, now);
+    const { used, resetsAt } = await db
+      .insert(allowances)
+      .values({ key: keyOf(who), used: 1, resetsAt: later(now, perMs) })
+      .onConflictDoUpdate({
+        target: allowances.key,
+        set: {
+          used: sql`case when ${isOver} then 1 else ${allowances.used} + 1 end`,
+          resetsAt: sql`case when ${isOver} then excluded.resets_at else ${allowances.resetsAt} end`,
+        },
+      })
+      .returning()
+      .then(found);
+    return used > times ? resetsAt : undefined;
+  }
+
   return {
+    count,
     async spend(db: Database, who: string, now: Date) {
-      const isOver = lte(allowances.resetsAt, now);
-      const { used, resetsAt } = await db
-        .insert(allowances)
-        .values({ key: keyOf(who), used: 1, resetsAt: later(now, perMs) })
-        .onConflictDoUpdate({
-          target: allowances.key,
-          set: {
-            used: sql`case when ${isOver} then 1 else ${allowances.used} + 1 end`,
-            resetsAt: sql`case when ${isOver} then excluded.resets_at else ${allowances.resetsAt} end`,
-          },
-        })
-        .returning()
-        .then(found);
-      if (used > times) throw refuseUntil(refusal, resetsAt, now);
+      const until = await count(db, who, now);
+      if (until) throw refuseUntil(refusal, until, now);
     },
     /** Gives back one use that came to nothing. */
     async refund(db: Database, who: string) {

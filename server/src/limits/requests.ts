@@ -1,8 +1,7 @@
 import { operatingEndpoints } from '@dwj/core/contract/operating';
 import { minuteMs } from '@dwj/core/rules/local-time';
 import type { Routes } from '../http/serve';
-import { Refusal, refuseUntil } from '../refusal';
-import { later } from '../clock';
+import { refuseUntil, secondsUntil } from '../refusal';
 import { addressOf } from './address';
 import { allowance } from './allowance';
 
@@ -15,9 +14,12 @@ export const requestsPerMinute = {
   household: 6000,
   // Wide, because a carrier puts many helpers behind one address.
   address: 3000,
+  // Apart from the last, or a flood of bad tokens would stop her neighbours from signing in.
+  'turned-away': 600,
 };
+type Kind = keyof typeof requestsPerMinute;
 
-const batchesOf = (kind: keyof typeof requestsPerMinute) =>
+const batchesOf = (kind: Kind) =>
   allowance({
     name: `requests-of-${kind}`,
     times: requestsPerMinute[kind] / requestsPerBatch,
@@ -30,24 +32,31 @@ export const limitRequests: Routes = (api, { db, clock }) => {
   const forgetting = setInterval(() => tallies.clear(), minuteMs).unref();
   api.addHook('onClose', async () => clearInterval(forgetting));
 
+  /** Counts one request. Past the limit, gives the moment when the limit lifts. */
+  async function count(kind: Kind, who: string, now: Date) {
+    const key = `${kind} ${who}`;
+    const tally = tallies.get(key) ?? { count: 0 };
+    tallies.set(key, tally);
+    if (tally.refusedUntil && tally.refusedUntil > now) return tally.refusedUntil;
+    if (++tally.count % requestsPerBatch > 0) return undefined;
+    return (tally.refusedUntil = await batchesOf(kind).count(db, who, now));
+  }
+
   api.addHook('preParsing', async (request) => {
     const { caller, routeOptions } = request;
     if (routeOptions.url === api.prefix + operatingEndpoints.health.path) return;
-    const who = caller?.id ?? addressOf(request);
-    const tally = tallies.get(who) ?? { count: 0 };
-    tallies.set(who, tally);
-
     const now = clock.now();
-    if (tally.refusedUntil && tally.refusedUntil > now) {
-      throw refuseUntil('too_many_requests', tally.refusedUntil, now);
-    }
-    if (++tally.count % requestsPerBatch > 0) return;
-    try {
-      await batchesOf(caller?.role ?? 'address').spend(db, who, now);
-    } catch (error) {
-      const seconds = error instanceof Refusal && Number(error.details?.retryAfterSeconds);
-      if (seconds) tally.refusedUntil = later(now, seconds * 1000);
-      throw error;
-    }
+    const until = await count(caller?.role ?? 'address', caller?.id ?? addressOf(request), now);
+    if (until) throw refuseUntil('too_many_requests', until, now);
+  });
+
+  // A refused token never gets as far as the hook above. Its answer keeps the code `signed_out`,
+  // because that is what makes the app renew a token which has merely expired.
+  api.addHook('onSend', async (request, reply) => {
+    if (request.caller || request.routeOptions.config.audience === 'open') return;
+    if (reply.statusCode !== 401 && reply.statusCode !== 403) return;
+    const now = clock.now();
+    const until = await count('turned-away', addressOf(request), now);
+    if (until) reply.status(429).header('retry-after', secondsUntil(until, now));
   });
 };
