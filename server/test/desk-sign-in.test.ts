@@ -7,7 +7,7 @@ import { staff } from '../src/desk/staff/tables';
 import { agents } from '../src/modules/agents/tables';
 import { financialActions } from '../src/modules/audit/forget-helpers';
 import { deskBrowser, staffAt } from './support/desk';
-import { newPhone, serverForTests } from './support/server';
+import { newPhone, ok, serverForTests } from './support/server';
 
 const server = serverForTests('PostgreSQL');
 beforeEach(() => server.setClock('2027-01-08 10:00'));
@@ -27,7 +27,11 @@ test('every page is closed to strangers and to the app’s tokens', async () => 
   for (const path of ['', '/helpers/:id', '/photos/:id', ...paths]) {
     const filled = path.replace(/:\w+/, helper.id);
     expect((await stranger.send(filled)).path, path).toBe('/sign-in');
-    expect((await stranger.send(filled, signInForm)).path, path).toBe('/sign-in');
+    const posted = await stranger.send(filled, signInForm);
+    expect(
+      posted.forms.map(({ _action }) => _action),
+      path
+    ).toEqual(['sign-in']);
   }
 });
 
@@ -104,6 +108,50 @@ test('a form works only with the token of its own session', async () => {
   expect((await deskBrowser(server.origin).send('/sign-in', standInStaff)).status).toBe(403);
   expect(await server.db.$count(agents)).toBe(before);
   expect((await desk.send('/agents', form)).status).toBe(200);
+});
+
+test('a form sent after its session ends comes back as typed, and acts only when sent again', async () => {
+  const [helper, desk] = [await server.addHelper(), staffAt(server.origin)];
+  const fromSupport = async () =>
+    (await ok(helper.get('/support/messages'))).messages.filter(
+      ({ sender }) => sender === 'support'
+    );
+  const text = 'Your payout is on Friday & "safe" <3';
+  const path = `/support/${helper.id}`;
+  const [first, second] = [await desk.open(path), await desk.open(path)];
+  await server.setClock('2027-01-08 22:00');
+  await ok(helper.post('/support/messages', { text: 'Anyone there?' }));
+
+  const asked = await desk.sendForm(first, 'answer-support', { text });
+  expect([asked.status, asked.text]).toEqual([401, expect.stringContaining('session has ended')]);
+  expect(asked.text).not.toContain('Anyone there?');
+  const signIn = (page, account) => desk.send('/sign-in', { ...page.forms[0], ...account });
+  const refused = await signIn(asked, { ...standInStaff, password: 'a slip' });
+  const back = await signIn(refused, standInStaff);
+  expect(back).toMatchObject({ path, error: expect.stringContaining('nothing was saved') });
+  expect(back.text).toContain(text);
+  expect((await desk.open(path)).text, 'it is shown once').not.toContain(text);
+
+  // Other tabs still hold forms of the old session.
+  expect((await desk.sendForm(second, 'answer-support', { text })).text).toContain(text);
+  expect((await signIn(asked, standInStaff)).forms.at(-1).kept).toBe(asked.forms[0].kept);
+  expect(await fromSupport()).toEqual([]);
+  await desk.sendForm(back, 'answer-support', { text });
+  expect(await fromSupport()).toMatchObject([{ text }]);
+});
+
+test('another site can neither fill in a form nor choose where a sign-in leads', async () => {
+  const forged = await deskBrowser(server.origin).send('/agents', {
+    _action: 'add-agent',
+    name: 'Mallory',
+  });
+  expect(forged.path).toBe('/sign-in');
+  expect(forged.html).not.toContain('Mallory');
+  for (const page of ['//example.org/desk/', '/desk/\r\nx: y']) {
+    const kept = new URLSearchParams({ _page: page });
+    const landed = await deskBrowser(server.origin).signIn({ ...standInStaff, kept });
+    expect([landed.status, landed.path]).toEqual([200, '']);
+  }
 });
 
 test('a double click acts once', async () => {

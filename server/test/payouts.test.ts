@@ -17,7 +17,9 @@ test('a batch keeps the verified details, marks repeats, and a failure returns t
   const desk = staffAt(server.origin);
   const her = await server.addHelper();
   await workMonday(server, await book(server, her, undefined, { transportCents: 1908 }));
-  await server.db.execute(`update bank_accounts set holder = '=SUM(A1), "T"'`);
+  await server.db.execute(
+    `update bank_accounts set holder = '=SUM(A1), "T"', branch_code = '051001'`
+  );
   await server.setClock('2027-01-15 09:00');
   await server.db.execute(`update bank_accounts set holder = 'Changed', verified = false`);
   expect(await walletOf(her)).toMatchObject({ payoutHold: 'bank_unverified' });
@@ -31,10 +33,15 @@ test('a batch keeps the verified details, marks repeats, and a failure returns t
       batch: '1',
       copy: 'original',
       holder: `'=SUM(A1), "T"`,
+      branch_code: '051001',
       account_number: '0012345678',
       amount_rand: '140.00',
     },
   ]);
+  const batch = (q) => desk.open(`${path}?${new URLSearchParams({ q })}`);
+  const [{ reference }] = parse(first.bytes, { columns: true });
+  expect((await batch(`${reference} sum`)).text).toContain(reference);
+  expect((await batch('Changed')).text).toMatch(/drops the leading zeros.*No payout in this batch/);
   expect(second.headers.get('content-disposition')).toContain('payouts-0001-repeat-1.csv');
 
   const [{ id }] = await payoutsOf(her);

@@ -158,6 +158,10 @@ test('an agent can try 150 numbers a day', async () => {
 test('a revoked agent is signed out at once, and a helper’s number cannot become an agent', async () => {
   const [agent, desk] = [await newAgent(), staffAt(server.origin)];
   const her = await start(agent);
+  const counts = (await desk.open('/agents')).html
+    .split('<tr>')
+    .filter((row) => row.includes(agent.id));
+  expect(counts, 'helpers registered').toEqual([expect.stringContaining('<td>1</td>')]);
   await desk.submit('/agents', 'revoke-agent', { id: agent.id });
   expect(await tryEveryStep(agent, her)).toEqual(['401 signed_out']);
 

@@ -36,7 +36,7 @@ export interface Page<Input = unknown> {
 
 export interface Outcome {
   log: Logged;
-  notice: string;
+  notice?: string;
   /** Under /desk. Staff stay on the same page without it. */
   goTo?: string;
   /** Downloaded under its name, in place of the notice. */

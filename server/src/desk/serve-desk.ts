@@ -10,12 +10,14 @@ import { deskPrefix, type Page, type PageVisit } from './declare';
 import { helperPage } from './pages/helper';
 import { queuesPage } from './pages/queues';
 import { parts } from './parts';
-import { cookieSettings, noticeCookie } from './shell/cookies';
+import { cookieSettings, noticeCookie, sessionCookie } from './shell/cookies';
 import type { Failure, Typed } from './shell/failure';
 import { guardDesk } from './shell/guards';
+import { isOwnForm, isStaleToken, notSent, packForm, unpackForm } from './shell/kept-form';
 import { runAction } from './shell/run-action';
 import { pageSender } from './shell/send-page';
-import { serveSignIn } from './shell/sign-in';
+import { serveSignIn, signInPage } from './shell/sign-in';
+import { dropKeptForm } from './staff/sessions';
 import { stylesheet } from './ui/stylesheet';
 
 const pages: Page[] = [
@@ -54,23 +56,41 @@ export const serveDesk = (services: Services) => async (desk: FastifyInstance) =
     return sendPage(reply, { title: page.title, content, failure });
   }
 
+  async function takeKeptForm({ staff, url, cookies }: FastifyRequest) {
+    const form = unpackForm(staff?.keptForm);
+    if (form?.page !== url) return undefined;
+    await dropKeptForm(db, cookies[sessionCookie]);
+    return { ...notSent(form.typed), status: 200 };
+  }
+
   for (const page of pages) {
-    desk.get(page.path, (_request, reply) => show(page, reply));
+    desk.get(page.path, async (request, reply) => show(page, reply, await takeKeptForm(request)));
 
     // A form posts to its own page, so that a refusal can show that page again.
-    desk.post<{ Body?: Typed }>(page.path, async (request, reply) => {
-      const typed = request.body ?? {};
-      const action = actions.find(({ name }) => name === typed._action);
-      if (!action) throw new Refusal('not_found');
-      const outcome = await runAction(visitOf(request), action, typed);
-      if (outcome.failure) return show(page, reply, outcome.failure);
-      if (outcome.file) {
-        reply.header('content-disposition', `attachment; filename="${outcome.file.name}"`);
-        return sendFile(reply, outcome.file);
-      }
-      return reply
-        .setCookie(noticeCookie, outcome.notice, cookieSettings)
-        .redirect(outcome.goTo === undefined ? request.url : deskPrefix + outcome.goTo, 303);
+    desk.post<{ Body?: Typed }>(page.path, {
+      async handler(request, reply) {
+        const typed = request.body ?? {};
+        const action = actions.find(({ name }) => name === typed._action);
+        if (!action) throw new Refusal('not_found');
+        const outcome = await runAction(visitOf(request), action, typed);
+        if (outcome.failure) return show(page, reply, outcome.failure);
+        if (outcome.file) {
+          reply.header('content-disposition', `attachment; filename="${outcome.file.name}"`);
+          return sendFile(reply, outcome.file);
+        }
+        if (outcome.notice) reply.setCookie(noticeCookie, outcome.notice, cookieSettings);
+        return reply.redirect(
+          outcome.goTo === undefined ? request.url : deskPrefix + outcome.goTo,
+          303
+        );
+      },
+      async errorHandler(error, request, reply) {
+        const { body: typed = {}, staff, url } = request;
+        const hasOutlivedSession = error.code === 'signed_out' || isStaleToken(error);
+        if (!hasOutlivedSession || !isOwnForm(request)) throw error;
+        if (staff) return show(page, reply, notSent(typed));
+        return sendPage(reply.status(401), signInPage(packForm(url, typed)));
+      },
     });
   }
 

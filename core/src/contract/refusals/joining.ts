@@ -20,7 +20,10 @@ export const joiningRefusals = {
 
 export const staffRefusals = {
   wrong_password: [401, 'That name or password is wrong.'],
-  form_expired: [403, 'That form is too old, so nothing was saved. Open its page again.'],
+  form_expired: [
+    403,
+    'That form was from an earlier session, so nothing was saved. Send it again.',
+  ],
   id_already_reviewed: [409, 'Someone has already reviewed this ID.'],
   name_changed: [
     409,

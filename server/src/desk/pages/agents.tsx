@@ -1,6 +1,6 @@
 import { idParams, personName, phone } from '@dwj/core/contract/fields';
 import { formatPhone } from '@dwj/core/rules/phone';
-import { count, desc, eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { addAgent } from '../../modules/agents/add-agent';
 import { agents } from '../../modules/agents/tables';
@@ -34,10 +34,11 @@ const agentsPage = page({
   menu: 'Agents',
   async render({ db }) {
     const rows = await db
-      .select({ agent: agents, registered: count(helpers.id) })
+      .select({
+        agent: agents,
+        registered: db.$count(helpers, eq(helpers.registeredByAgentId, agents.id)),
+      })
       .from(agents)
-      .leftJoin(helpers, eq(helpers.registeredByAgentId, agents.id))
-      .groupBy(agents.id)
       .orderBy(desc(agents.revokedAt), agents.name);
     return (
       <>

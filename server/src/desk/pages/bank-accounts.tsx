@@ -1,14 +1,14 @@
 import { id } from '@dwj/core/contract/fields';
 import { banks } from '@dwj/core/rules/banks';
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { not } from 'drizzle-orm';
 import { z } from 'zod';
 import { findBankDetails, readBankAccount } from '../../modules/bank/queries';
 import { refuseBank, verifyBank } from '../../modules/bank/review-bank';
 import { bankAccounts } from '../../modules/bank/tables';
 import { readHelper } from '../../modules/helpers/queries';
-import { helpers } from '../../modules/helpers/tables';
 import { readSubmissions } from '../../modules/verification/queries';
-import { action, page, type DeskPart, type HelperSection, type Queue } from '../declare';
+import { action, page, type DeskPart, type HelperSection } from '../declare';
+import { helperQueue } from '../helper-queue';
 import { Badge, Facts, formatWhen, HelperLink, Link, nameOf, Note, Section } from '../ui/content';
 import { Form } from '../ui/forms';
 
@@ -86,23 +86,17 @@ const accountPage = page({
   },
 });
 
-const queue: Queue = {
+const queue = helperQueue({
   title: 'Bank accounts to verify',
-  async list({ db }, limit) {
-    const rows = await db
-      .select({ bank: bankAccounts.bank, since: bankAccounts.changedAt, helper: helpers })
-      .from(bankAccounts)
-      .innerJoin(helpers, eq(helpers.id, bankAccounts.helperId))
-      .where(and(not(bankAccounts.verified), isNull(helpers.deletedAt)))
-      .orderBy(bankAccounts.changedAt)
-      .limit(limit);
-    return rows.map(({ bank, since, helper }) => ({
-      text: `${nameOf(helper)} at ${bank}`,
-      path: pathTo(helper.id),
-      since,
-    }));
-  },
-};
+  table: bankAccounts,
+  waits: not(bankAccounts.verified),
+  since: bankAccounts.changedAt,
+  detail: bankAccounts.bank,
+  describe: ({ name, helperId, detail: bank }) => ({
+    text: `${name} at ${bank}`,
+    path: pathTo(helperId),
+  }),
+});
 
 const section: HelperSection = {
   title: 'Bank account',

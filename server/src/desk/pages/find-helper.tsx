@@ -1,7 +1,7 @@
 import { id } from '@dwj/core/contract/fields';
 import { formatPhone, normalisePhone } from '@dwj/core/rules/phone';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
-import { helpers } from '../../modules/helpers/tables';
+import { and, desc, eq, isNull } from 'drizzle-orm';
+import { fullName, helpers } from '../../modules/helpers/tables';
 import { page, type DeskPart } from '../declare';
 import { holdsWords, searchInput } from '../search';
 import { formatDay, HelperLink, Table } from '../ui/content';
@@ -14,7 +14,6 @@ function matching(typed: string) {
   if (id.safeParse(typed).success) return eq(helpers.id, typed);
   const phone = normalisePhone(typed);
   if (phone) return eq(helpers.phone, phone);
-  const fullName = sql`${helpers.firstName} || ' ' || ${helpers.surname}`;
   return and(isNull(helpers.deletedAt), holdsWords(fullName, typed));
 }
 

@@ -9,7 +9,8 @@ import {
 } from '../../modules/verification/queries';
 import { idSubmissions } from '../../modules/verification/tables';
 import { found } from '../../refusal';
-import { page, type DeskPart, type HelperSection, type Queue } from '../declare';
+import { page, type DeskPart, type HelperSection } from '../declare';
+import { helperQueue } from '../helper-queue';
 import {
   Badge,
   Columns,
@@ -17,7 +18,6 @@ import {
   formatWhen,
   HelperLink,
   Link,
-  nameOf,
   Photo,
   Section,
   Table,
@@ -43,8 +43,6 @@ export const IdStatus = ({ status }: { status: keyof typeof tones }) => (
 const reasonOf = ({ rejectReason, rejectNote }: Submission) =>
   rejectReason && [reasonWords[rejectReason], rejectNote].filter(Boolean).join(': ');
 
-const isWithHelper = and(eq(helpers.id, idSubmissions.helperId), isNull(helpers.deletedAt));
-
 const reviewPage = page({
   path: '/id-checks/:id',
   title: 'ID check',
@@ -53,7 +51,7 @@ const reviewPage = page({
     const { sent, helper } = await db
       .select({ sent: idSubmissions, helper: helpers })
       .from(idSubmissions)
-      .innerJoin(helpers, isWithHelper)
+      .innerJoin(helpers, and(eq(helpers.id, idSubmissions.helperId), isNull(helpers.deletedAt)))
       .where(eq(idSubmissions.id, id))
       .then(found);
     const approvedName = `${helper.firstName} ${helper.surname}`;
@@ -92,23 +90,14 @@ const reviewPage = page({
   },
 });
 
-const queue: Queue = {
+const queue = helperQueue({
   title: 'IDs to review',
-  async list({ db }, limit) {
-    const rows = await db
-      .select({ id: idSubmissions.id, since: idSubmissions.submittedAt, helper: helpers })
-      .from(idSubmissions)
-      .innerJoin(helpers, isWithHelper)
-      .where(eq(idSubmissions.status, 'Pending'))
-      .orderBy(idSubmissions.submittedAt)
-      .limit(limit);
-    return rows.map(({ id, since, helper }) => ({
-      text: nameOf(helper),
-      path: `/id-checks/${id}`,
-      since,
-    }));
-  },
-};
+  table: idSubmissions,
+  waits: eq(idSubmissions.status, 'Pending'),
+  since: idSubmissions.submittedAt,
+  detail: idSubmissions.id,
+  describe: ({ name, detail: id }) => ({ text: name, path: `/id-checks/${id}` }),
+});
 
 const section: HelperSection = {
   title: 'ID check',

@@ -2,38 +2,12 @@ import { wageFloor } from '@dwj/core/contract/wages';
 import { localTime } from '@dwj/core/rules/local-time';
 import { formatRand } from '@dwj/core/rules/money';
 import { between, desc } from 'drizzle-orm';
-import { z } from 'zod';
-import { readFloorForOffer } from '../../modules/wages/floors';
 import { removeWageFloor } from '../../modules/wages/remove-floor';
-import { setWageFloor } from '../../modules/wages/set-floor';
 import { wageFloors } from '../../modules/wages/tables';
-import { Refusal } from '../../refusal';
 import { action, page, type DeskPart, type Visit } from '../declare';
-import { atLocalTime, localDate, rand } from '../inputs';
-import { Badge, formatDay, Link, Note, Section, Table } from '../ui/content';
+import { Badge, Link, Note, Section, Table } from '../ui/content';
 import { Field, Form } from '../ui/forms';
-
-// A slip such as "3023" or "3,02" would hide every offer, or let unlawful ones through.
-const largestStep = 1.5;
-
-const dayOf = (date: string) => formatDay(atLocalTime(date, '00:00'));
-
-const setWage = action({
-  name: 'set-minimum-wage',
-  input: z.object({ rate: rand, date: localDate }),
-  async run({ db }, { rate, date }) {
-    const dayBefore = new Date(atLocalTime(date, '00:00').getTime() - 1);
-    const before = await readFloorForOffer(db, dayBefore, dayBefore);
-    const highest = Math.floor(before * largestStep);
-    if (rate < before || rate > highest) {
-      const message = `The rate before that date is ${formatRand(before)}. The new one must be from that to ${formatRand(highest)}.`;
-      throw new Refusal('bad_input', { field: 'rate' }, message);
-    }
-    const floor = { minWageCentsPerHour: rate, effectiveFrom: date };
-    await setWageFloor(db, floor);
-    return { log: floor, notice: `The minimum wage is ${formatRand(rate)} from ${dayOf(date)}.` };
-  },
-});
+import { checkWage, confirmPage, dayOf, setWage } from './new-wage';
 
 const removeWage = action({
   name: 'remove-minimum-wage',
@@ -87,7 +61,7 @@ const wagePage = page({
         />
         <Section title="Enter a rate">
           <p>Open offers below it disappear, and jobs already accepted are topped up to it.</p>
-          <Form action={setWage} submit="Save rate">
+          <Form action={checkWage} submit="See what it will do">
             <Field name="rate" label="Rand per hour" hint="Such as 32,00" />
             <Field name="date" label="From" hint="Day/month/year. The same date replaces a rate." />
           </Form>
@@ -97,4 +71,8 @@ const wagePage = page({
   },
 });
 
-export const wagePart: DeskPart = { pages: [wagePage], actions: [setWage, removeWage], warning };
+export const wagePart: DeskPart = {
+  pages: [wagePage, confirmPage],
+  actions: [checkWage, setWage, removeWage],
+  warning,
+};

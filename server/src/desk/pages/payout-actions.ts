@@ -22,7 +22,7 @@ export const payoutActions = {
     async run({ services }, { batch }) {
       const { fileName, csv } = await downloadBatch(services, batch);
       const file = new File([csv], fileName, { type: 'text/csv' });
-      return { log: { batch, fileName }, notice: 'Downloaded.', file };
+      return { log: { batch, fileName }, file };
     },
   }),
   markRestPaid: action({

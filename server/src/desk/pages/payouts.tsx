@@ -1,14 +1,15 @@
-import { text } from '@dwj/core/contract/fields';
 import { formatRand } from '@dwj/core/rules/money';
 import { nextPayoutRun } from '@dwj/core/rules/payout-day';
 import { payoutReference } from '../../modules/wallet/batches';
 import {
-  findInBatch,
   listBatches,
+  listInBatch,
+  payoutWords,
   readAwaitingBatch,
   readBatch,
 } from '../../modules/wallet/staff-views';
 import { page, type DeskPart, type Queue } from '../declare';
+import { holdsWords, searchInput } from '../search';
 import { Facts, formatWhen, Link, Note, Section, Table } from '../ui/content';
 import { Form, Search } from '../ui/forms';
 import { payoutPage } from './payout';
@@ -52,11 +53,11 @@ const batchesPage = page({
 const batchPage = page({
   path: '/batches/:batch',
   title: 'Payout batch',
-  input: oneBatch.extend({ q: text(0, 100).default('') }),
+  input: oneBatch.extend(searchInput.shape),
   async render({ db }, { batch, q }) {
     const { totals, downloads } = await readBatch(db, batch);
     const hasPending = totals.some(({ status }) => status === 'Pending');
-    const rows = await findInBatch(db, batch, q, rowsListed);
+    const rows = await listInBatch(db, batch, holdsWords(payoutWords, q), rowsListed);
     return (
       <Section title={`Batch ${batch}`}>
         <Facts of={Object.fromEntries(totals.map((total) => [total.status, tally(total)]))} />
@@ -73,6 +74,10 @@ const batchPage = page({
               tone={downloads > 0 ? 'plain' : 'main'}
               hidden={{ batch }}
             />
+            <p>
+              Give the bank the file as it is. A spreadsheet drops the leading zeros of account
+              numbers and branch codes, so never send a copy that one has saved.
+            </p>
             <p>When the bank has answered, open and mark each failure, and then mark the rest.</p>
             <Form
               action={payoutActions.markRestPaid}

@@ -1,15 +1,15 @@
 import { id, idParams } from '@dwj/core/contract/fields';
 import { messageRange, messageText, typedSeq } from '@dwj/core/contract/messages';
-import { eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { listMessages } from '../../modules/chat/queries';
 import { supportThread } from '../../modules/chat/thread';
 import { readHelper } from '../../modules/helpers/queries';
-import { helpers } from '../../modules/helpers/tables';
 import { answerHelper, leaveQueue } from '../../modules/support/answer-helper';
 import { supportQueue } from '../../modules/support/tables';
-import { action, page, type DeskPart, type Queue } from '../declare';
-import { HelperLink, Link, nameOf, Section } from '../ui/content';
+import { action, page, type DeskPart } from '../declare';
+import { helperQueue } from '../helper-queue';
+import { HelperLink, Link, Section } from '../ui/content';
 import { Field, Form } from '../ui/forms';
 import { Transcript } from './transcript';
 
@@ -68,23 +68,15 @@ const threadPage = page({
   },
 });
 
-const queue: Queue = {
+const queue = helperQueue({
   title: 'Support messages',
-  async list({ db }, limit) {
-    const waiting = await db
-      .select({ helper: helpers, since: supportQueue.waitingSince })
-      .from(supportQueue)
-      .innerJoin(helpers, eq(helpers.id, supportQueue.helperId))
-      .where(isNull(helpers.deletedAt))
-      .orderBy(supportQueue.waitingSince)
-      .limit(limit);
-    return waiting.map(({ helper, since }) => ({
-      text: `${nameOf(helper)} waits for an answer`,
-      path: `/support/${helper.id}`,
-      since,
-    }));
-  },
-};
+  table: supportQueue,
+  since: supportQueue.waitingSince,
+  describe: ({ name, helperId }) => ({
+    text: `${name} waits for an answer`,
+    path: `/support/${helperId}`,
+  }),
+});
 
 export const supportPart: DeskPart = {
   pages: [threadPage],

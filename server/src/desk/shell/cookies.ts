@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { deskPrefix } from '../declare';
 
 export const sessionCookie = 'desk_session';
+export const csrfCookie = '_csrf';
 /** Carries an action's notice across its redirect. */
 export const noticeCookie = 'desk_notice';
 

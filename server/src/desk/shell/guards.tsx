@@ -3,15 +3,16 @@ import cookie from '@fastify/cookie';
 import csrfProtection from '@fastify/csrf-protection';
 import formBody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../../refusal';
 import { deriveKey } from '../../secrets';
 import type { Services } from '../../services';
-import { deskPrefix } from '../declare';
 import { findStaff, type StaffMember } from '../staff/sessions';
 import { Link } from '../ui/content';
-import { cookieSettings, formOwner, sessionCookie } from './cookies';
+import { cookieSettings, csrfCookie, formOwner, sessionCookie } from './cookies';
+import { isOwnForm, isStaleToken } from './kept-form';
 import type { SendPage } from './send-page';
+import { signInPath } from './sign-in';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -26,8 +27,11 @@ const none = ["'none'"];
 function explain(error: FastifyError | Refusal, status: number) {
   if (status === 404) return 'There is nothing at this address.';
   if (status >= 500) return new Refusal('server_fault').message;
-  return error.code.startsWith('FST_CSRF') ? new Refusal('form_expired').message : error.message;
+  return isStaleToken(error) ? new Refusal('form_expired').message : error.message;
 }
+
+const isShutOut = ({ staff, routeOptions }: FastifyRequest) =>
+  !staff && routeOptions.config.audience !== 'open';
 
 /** What holds for every route under /desk. A route is closed unless its audience is "open". */
 export async function guardDesk(desk: FastifyInstance, services: Services, sendPage: SendPage) {
@@ -50,6 +54,7 @@ export async function guardDesk(desk: FastifyInstance, services: Services, sendP
     parser: (body) => Object.fromEntries(new URLSearchParams(body)),
   });
   await desk.register(csrfProtection, {
+    cookieKey: csrfCookie,
     cookieOpts: cookieSettings,
     csrfOpts: { hmacKey: deriveKey(services.secret, 'desk-forms') },
     getUserInfo: formOwner,
@@ -59,18 +64,19 @@ export async function guardDesk(desk: FastifyInstance, services: Services, sendP
   desk.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     request.staff = await findStaff(services, request.cookies[sessionCookie]);
-    if (!request.staff && request.routeOptions.config.audience !== 'open') {
-      return reply.redirect(`${deskPrefix}/sign-in`, 303);
-    }
+    // The desk's own form is read first, so that what was typed can be kept.
+    if (isShutOut(request) && !isOwnForm(request)) throw new Refusal('signed_out');
   });
-  desk.addHook('preHandler', (request, reply, next) =>
-    request.method === 'POST' ? desk.csrfProtection(request, reply, next) : next()
-  );
+  desk.addHook('preHandler', (request, reply, next) => {
+    if (isShutOut(request)) return next(new Refusal('signed_out'));
+    return request.method === 'POST' ? desk.csrfProtection(request, reply, next) : next();
+  });
 
   desk.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
   desk.setErrorHandler((error: FastifyError | Refusal, request, reply) => {
+    if (error.code === 'signed_out') return reply.redirect(signInPath, 303);
     const status = error instanceof Refusal ? error.status : (error.statusCode ?? 500);
     if (status >= 500) request.log.error(error);
     return sendPage(reply.status(status), {

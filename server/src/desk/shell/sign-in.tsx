@@ -1,42 +1,70 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { addressOf } from '../../limits/address';
 import { Refusal } from '../../refusal';
 import type { Services } from '../../services';
 import { deskPrefix } from '../declare';
 import { signInStaff, signOutStaff } from '../staff/sessions';
+import { Note } from '../ui/content';
 import { Field, Form } from '../ui/forms';
 import { cookieSettings, sessionCookie } from './cookies';
 import { toFailure, type Typed } from './failure';
+import { isOwnForm, isStaleToken, packForm, unpackForm } from './kept-form';
 import type { SendPage } from './send-page';
+
+export const signInPath = `${deskPrefix}/sign-in`;
 
 const open = { config: { audience: 'open' } } as const;
 
-const signInPage = {
+/** `kept` is a packed form that waits for this sign-in. */
+export const signInPage = (kept?: string) => ({
   title: 'Sign in',
   content: (
-    <Form action={{ name: 'sign-in' }} submit="Sign in">
-      <Field name="name" label="Name" autoComplete="username" />
-      <Field name="password" label="Password" type="password" autoComplete="current-password" />
-    </Form>
+    <>
+      {kept && (
+        <Note tone="warning">
+          Your session has ended, so nothing was saved. Sign in to get your form back as you typed
+          it.
+        </Note>
+      )}
+      <Form
+        action={{ name: 'sign-in' }}
+        to={signInPath}
+        submit="Sign in"
+        hidden={kept ? { kept } : {}}>
+        <Field name="name" label="Name" autoComplete="username" />
+        <Field name="password" label="Password" type="password" autoComplete="current-password" />
+      </Form>
+    </>
   ),
-};
+});
 
 export function serveSignIn(desk: FastifyInstance, services: Services, sendPage: SendPage) {
-  desk.get('/sign-in', open, (_request, reply) => sendPage(reply, signInPage));
+  function askAgain(reply: FastifyReply, refusal: Refusal, { _action, name, kept }: Typed = {}) {
+    return sendPage(reply, { ...signInPage(kept), failure: toFailure(refusal, { _action, name }) });
+  }
 
-  desk.post<{ Body?: Typed }>('/sign-in', open, async (request, reply) => {
-    const { name = '', password = '', ...typed } = request.body ?? {};
-    try {
-      const token = await signInStaff(services, { name, password }, addressOf(request));
-      return reply.setCookie(sessionCookie, token, cookieSettings).redirect(deskPrefix, 303);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      return sendPage(reply, { ...signInPage, failure: toFailure(error, { ...typed, name }) });
-    }
+  desk.get('/sign-in', open, (_request, reply) => sendPage(reply, signInPage()));
+
+  desk.post<{ Body?: Typed }>('/sign-in', {
+    ...open,
+    async handler(request, reply) {
+      const { name = '', password = '', kept } = request.body ?? {};
+      const form = unpackForm(kept);
+      const keptForm = form && packForm(form.page, form.typed);
+      const token = await signInStaff(services, { name, password, keptForm }, addressOf(request));
+      return reply
+        .setCookie(sessionCookie, token, cookieSettings)
+        .redirect(form?.page ?? deskPrefix, 303);
+    },
+    errorHandler(error, request, reply) {
+      if (error instanceof Refusal) return askAgain(reply, error, request.body);
+      if (!isStaleToken(error) || !isOwnForm(request)) throw error;
+      return askAgain(reply, new Refusal('form_expired'), request.body);
+    },
   });
 
   desk.post('/sign-out', async ({ cookies, staff }, reply) => {
     if (staff) await signOutStaff(services, staff, cookies[sessionCookie]);
-    return reply.clearCookie(sessionCookie, cookieSettings).redirect(`${deskPrefix}/sign-in`, 303);
+    return reply.clearCookie(sessionCookie, cookieSettings).redirect(signInPath, 303);
   });
 }

@@ -1,6 +1,7 @@
 import { hourMs, minuteMs } from '@dwj/core/rules/local-time';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import { later } from '../../clock';
+import type { Database } from '../../db/connection';
 import { allowance } from '../../limits/allowance';
 import { writeLog } from '../../modules/audit/audit-log';
 import { Refusal } from '../../refusal';
@@ -13,6 +14,8 @@ import { staff, staffSessions } from './tables';
 export interface StaffMember {
   id: string;
   name: string;
+  /** A form that was sent after the last session ended, until it has been shown again. */
+  keptForm: string | null;
 }
 
 const goodForMs = 12 * hourMs;
@@ -27,7 +30,7 @@ const forName = wrongTries('name', 50);
 /** Gives the token for the session's cookie. */
 export async function signInStaff(
   { db, clock, limitsByAddress }: Services,
-  typed: { name: string; password: string },
+  typed: { name: string; password: string; keptForm?: string },
   address: string
 ) {
   const now = clock.now();
@@ -55,6 +58,7 @@ export async function signInStaff(
       tokenHash: hashToken(token),
       staffId: member.id,
       expiresAt: later(now, goodForMs),
+      keptForm: typed.keptForm,
     });
     await writeLog(tx, { at: now, staffName: name, action: 'sign-in' });
   });
@@ -62,18 +66,21 @@ export async function signInStaff(
   return token;
 }
 
+const isSessionOf = (token: string) => eq(staffSessions.tokenHash, hashToken(token));
+
 export async function findStaff({ db, clock }: Services, token = '') {
   const [member] = await db
-    .select({ id: staff.id, name: staff.name })
+    .select({ id: staff.id, name: staff.name, keptForm: staffSessions.keptForm })
     .from(staffSessions)
     .innerJoin(staff, eq(staff.id, staffSessions.staffId))
-    .where(
-      and(eq(staffSessions.tokenHash, hashToken(token)), gt(staffSessions.expiresAt, clock.now()))
-    );
+    .where(and(isSessionOf(token), gt(staffSessions.expiresAt, clock.now())));
   return member;
 }
 
+export const dropKeptForm = (db: Database, token = '') =>
+  db.update(staffSessions).set({ keptForm: null }).where(isSessionOf(token));
+
 export async function signOutStaff({ db, clock }: Services, { name }: StaffMember, token = '') {
-  await db.delete(staffSessions).where(eq(staffSessions.tokenHash, hashToken(token)));
+  await db.delete(staffSessions).where(isSessionOf(token));
   await writeLog(db, { at: clock.now(), staffName: name, action: 'sign-out' });
 }

@@ -15,4 +15,5 @@ export const staffSessions = pgTable('staff_sessions', {
     .notNull()
     .references(() => staff.id),
   expiresAt: instant().notNull(),
+  keptForm: text(),
 });

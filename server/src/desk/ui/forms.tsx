@@ -13,7 +13,7 @@ interface FormProps {
   action: { name: string };
   /** The button's words. */
   submit: string;
-  /** Input that staff do not type, such as ids. It also tells a page's forms apart. */
+  /** Input that staff do not type, such as ids. */
   hidden?: Record<string, string | number>;
   tone?: 'main' | 'plain' | 'danger';
   /** Where it posts, if not to its own page. */
@@ -23,9 +23,14 @@ interface FormProps {
 
 export function Form({ action, submit, hidden, tone = 'main', to, children }: FormProps) {
   const { csrfToken, failure } = useContext(FormState);
-  const identity = Object.entries({ _action: action.name, ...hidden });
-  const wasRefused = identity.every(([name, value]) => failure?.typed[name] === String(value));
-  const values = [...identity, ['_csrf', csrfToken], ['_formId', randomUUID()]] as const;
+  // A page has at most one form with fields for each action.
+  const wasRefused = failure?.typed._action === action.name;
+  const values = Object.entries({
+    _action: action.name,
+    ...hidden,
+    _csrf: csrfToken,
+    _formId: randomUUID(),
+  });
   return (
     <form method="post" action={to} className={children ? 'fields' : 'button-only'}>
       {values.map(([name, value]) => (

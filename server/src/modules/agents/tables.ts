@@ -1,6 +1,6 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 export const agents = pgTable('agents', {
   id: randomId(),
@@ -14,9 +14,7 @@ export const agents = pgTable('agents', {
 export const unfinishedRegistrations = pgTable(
   'unfinished_registrations',
   {
-    helperId: uuid()
-      .primaryKey()
-      .references(() => helpers.id),
+    helperId: herId().primaryKey(),
     agentId: uuid()
       .notNull()
       .references(() => agents.id),

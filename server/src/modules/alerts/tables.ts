@@ -2,16 +2,14 @@ import { alertKinds } from '@dwj/core/contract/alerts';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 /** An alert waits here until she has seen it. */
 export const alerts = pgTable(
   'alerts',
   {
     id: randomId(),
-    helperId: uuid()
-      .notNull()
-      .references(() => helpers.id),
+    helperId: herId(),
     kind: text({ enum: alertKinds }).notNull(),
     subjectId: uuid().notNull(),
     amountCents: integer(),

@@ -2,7 +2,7 @@ import { accountTypes } from '@dwj/core/contract/bank';
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 /** Where money goes. A payout keeps its own copy of these columns. */
 export const bankColumns = () => ({
@@ -17,9 +17,7 @@ export const bankColumns = () => ({
 export const bankAccounts = pgTable(
   'bank_accounts',
   {
-    helperId: uuid()
-      .primaryKey()
-      .references(() => helpers.id),
+    helperId: herId().primaryKey(),
     ...bankColumns(),
     /** New with every change, so that staff verify only the details they saw. */
     version: uuid().notNull(),

@@ -2,7 +2,7 @@ import { senders } from '@dwj/core/contract/messages';
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 export const messages = pgTable(
   'messages',
@@ -10,9 +10,7 @@ export const messages = pgTable(
     /** The job's id, or the helper's for her thread with support. */
     threadId: uuid().notNull(),
     seq: integer().notNull(),
-    helperId: uuid()
-      .notNull()
-      .references(() => helpers.id),
+    helperId: herId(),
     sender: text({ enum: senders }).notNull(),
     clientId: text().notNull(),
     text: text().notNull(),

@@ -1,32 +1,52 @@
 import { languages, skills, verificationStates } from '@dwj/core/contract/me';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { gridColumns } from '../../db/grid';
+import { plainText } from '../../db/plain-text';
 import { weekOfBlocks } from '../../db/week';
 
-export const helpers = pgTable('helpers', {
-  id: randomId(),
-  /** Null once the account is deleted, which frees the number. */
-  phone: text().unique(),
-  firstName: text().notNull().default(''),
-  surname: text().notNull().default(''),
-  language: text({ enum: languages }).notNull().default('en'),
-  skills: text({ enum: skills })
-    .array()
+/** What staff search. */
+export const fullName = sql`first_name || ' ' || surname`;
+
+export const helpers = pgTable(
+  'helpers',
+  {
+    id: randomId(),
+    /** Null once the account is deleted, which frees the number. */
+    phone: text().unique(),
+    firstName: text().notNull().default(''),
+    surname: text().notNull().default(''),
+    language: text({ enum: languages }).notNull().default('en'),
+    skills: text({ enum: skills })
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    homeLat: doublePrecision(),
+    homeLng: doublePrecision(),
+    homeSuburb: text(),
+    ...gridColumns('home_lat', 'home_lng'),
+    radiusKm: integer().notNull().default(10),
+    availability: weekOfBlocks()
+      .notNull()
+      .default(sql`'{}'`),
+    verification: text({ enum: verificationStates }).notNull().default('None'),
+    pausedUntil: instant(),
+    registeredByAgentId: uuid(),
+    createdAt: instant().notNull(),
+    deletedAt: instant(),
+  },
+  (table) => [
+    index().on(table.createdAt),
+    index()
+      .on(table.registeredByAgentId)
+      .where(sql`registered_by_agent_id is not null`),
+    index('helpers_by_name').using('gin', sql`${plainText(fullName)} gin_trgm_ops`),
+  ]
+);
+
+/** A column that names the helper whose row it is. */
+export const herId = () =>
+  uuid()
     .notNull()
-    .default(sql`'{}'`),
-  homeLat: doublePrecision(),
-  homeLng: doublePrecision(),
-  homeSuburb: text(),
-  ...gridColumns('home_lat', 'home_lng'),
-  radiusKm: integer().notNull().default(10),
-  availability: weekOfBlocks()
-    .notNull()
-    .default(sql`'{}'`),
-  verification: text({ enum: verificationStates }).notNull().default('None'),
-  pausedUntil: instant(),
-  registeredByAgentId: uuid(),
-  createdAt: instant().notNull(),
-  deletedAt: instant(),
-});
+    .references(() => helpers.id);

@@ -12,7 +12,7 @@ import { ledgerEntries } from '../wallet/tables';
 import { jobs } from './tables';
 
 /** Finished jobs, each with its terms, the floor of its date and what a rise has added so far. */
-export async function readWorkedJobs(tx: Database, jobIds: string[]) {
+export async function readWorkedJobs(tx: Database, jobIds: string[], under = floors) {
   const toppedUp = tx
     .select({ cents: sumOfEntries() })
     .from(ledgerEntries)
@@ -35,7 +35,7 @@ export async function readWorkedJobs(tx: Database, jobIds: string[]) {
     .from(jobs)
     .innerJoin(offers, eq(offers.id, jobs.offerId))
     .innerJoin(helpers, eq(helpers.id, jobs.helperId))
-    .crossJoin(floors)
+    .crossJoin(under)
     .where(and(inArray(jobs.id, jobIds), isNull(helpers.deletedAt)));
   return rows.flatMap(({ job: { checkInAt, checkOutAt, ...job }, ...pay }) =>
     checkInAt && checkOutAt ? [{ ...job, ...pay, checkInAt, checkOutAt }] : []

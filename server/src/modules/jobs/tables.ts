@@ -2,7 +2,7 @@ import { jobStates, liveJobStates } from '@dwj/core/contract/jobs';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 import { offers } from '../offers/tables';
 
 /** Written out, so that prepared statements can use the partial indexes. */
@@ -16,9 +16,7 @@ export const jobs = pgTable(
     offerId: uuid()
       .notNull()
       .references(() => offers.id),
-    helperId: uuid()
-      .notNull()
-      .references(() => helpers.id),
+    helperId: herId(),
     state: text({ enum: jobStates }).notNull().default('Scheduled'),
     startAt: instant().notNull(),
     endAt: instant().notNull(),

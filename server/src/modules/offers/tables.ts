@@ -44,6 +44,9 @@ export const offers = pgTable(
   },
   (table) => [
     unique('offers_external_id').on(table.platformId, table.externalId),
+    index('offers_open_by_age')
+      .on(table.createdAt.desc().nullsFirst(), table.startAt)
+      .where(sql`state = 'Open'`),
     index()
       .on(table.expiresAt)
       .where(sql`state = 'Open'`),

@@ -1,16 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { bytes, instant, randomId } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 export const photos = pgTable(
   'photos',
   {
     id: randomId(),
     /** Whose ID, chat or report it belongs to. It is erased with her account. */
-    helperId: uuid()
-      .notNull()
-      .references(() => helpers.id),
+    helperId: herId(),
     /** Only staff see an identity photo. An attachment belongs to a message or a report. */
     kind: text({ enum: ['identity', 'attachment'] }).notNull(),
     encryptedJpeg: bytes().notNull(),

@@ -2,16 +2,14 @@ import { reportCategories, reportStatuses } from '@dwj/core/contract/reports';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 /** Only she and staff ever read these. */
 export const reports = pgTable(
   'reports',
   {
     id: randomId(),
-    helperId: uuid()
-      .notNull()
-      .references(() => helpers.id),
+    helperId: herId(),
     clientId: text(),
     jobId: uuid(),
     category: text({ enum: reportCategories }).notNull(),

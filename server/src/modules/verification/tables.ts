@@ -2,15 +2,13 @@ import { idTypes, rejectReasons } from '@dwj/core/contract/verification';
 import { sql } from 'drizzle-orm';
 import { boolean, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
-import { helpers } from '../helpers/tables';
+import { herId } from '../helpers/tables';
 
 export const idSubmissions = pgTable(
   'id_submissions',
   {
     id: randomId(),
-    helperId: uuid()
-      .notNull()
-      .references(() => helpers.id),
+    helperId: herId(),
     /** 1 for her first submission. */
     attempt: integer().notNull(),
     clientId: uuid(),

@@ -1,13 +1,23 @@
+import type { WageFloor } from '@dwj/core/contract/wages';
 import { sastOffsetMs } from '@dwj/core/rules/local-time';
-import { sql, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { found } from '../../refusal';
 
-/** A one-row relation named `floors`, so that a query can look up many dates without a join each. */
-export const floors = sql.raw(`(
+const asFloors = (rows: SQL) => sql`(
   select array_agg(min_wage_cents_per_hour) as cents,
-    array_agg(effective_from::timestamp at time zone interval '${sastOffsetMs} ms') as starts
-  from (select * from wage_floors order by effective_from) dated) floors`);
+    array_agg(effective_from::timestamp at time zone interval ${sql.raw(`'${sastOffsetMs} ms'`)}) as starts
+  from (${rows} order by effective_from) dated) floors`;
+
+/** A one-row relation named `floors`, so that a query can look up many dates without a join each. */
+export const floors = asFloors(sql`select * from wage_floors`);
+
+/** `floors` as it would be if this one were saved. */
+export const floorsWith = ({ effectiveFrom, minWageCentsPerHour }: WageFloor) =>
+  asFloors(sql`
+    select effective_from, min_wage_cents_per_hour from wage_floors
+    where effective_from <> ${effectiveFrom}::date
+    union all select ${effectiveFrom}::date, ${minWageCentsPerHour}::int`);
 
 /** The floor in force at an instant. Dates before the first row take that row. Needs `floors`. */
 export const floorOn = (instant: SQLWrapper) =>

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { found } from '../../refusal';
 import { isAwaitingBatch } from './batches';
@@ -42,16 +42,17 @@ export async function readBatch(db: Database, number: number) {
   return { ...batch, totals };
 }
 
-/** `search` is part of a reference or of an account holder's name. */
-export function findInBatch(db: Database, number: number, search: string, limit: number) {
-  const searched = sql`'dwj' || replace(${payouts.id}::text, '-', '') || lower(${payouts.holder})`;
-  return db
+/** A payout's reference and its account holder, for staff to search. */
+export const payoutWords = sql`'dwj' || replace(${payouts.id}::text, '-', '') || ' ' || ${payouts.holder}`;
+
+/** The Pending ones first. */
+export const listInBatch = (db: Database, number: number, which: SQL | undefined, limit: number) =>
+  db
     .select()
     .from(payouts)
-    .where(and(eq(payouts.batchNumber, number), sql`strpos(${searched}, lower(${search})) > 0`))
-    .orderBy(desc(payouts.status), payouts.id)
+    .where(and(eq(payouts.batchNumber, number), which))
+    .orderBy(desc(payouts.status), desc(payouts.id))
     .limit(limit);
-}
 
 export const readPayout = (db: Database, payoutId: string) =>
   db.select().from(payouts).where(eq(payouts.id, payoutId)).then(found);

@@ -3,12 +3,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../../db/columns';
 import { bankColumns } from '../bank/tables';
-import { helpers } from '../helpers/tables';
-
-const herId = () =>
-  uuid()
-    .notNull()
-    .references(() => helpers.id);
+import { herId } from '../helpers/tables';
 
 /**
  * What she has earned. A row is never deleted and its amount never changes. Rows are found through
@@ -68,7 +63,13 @@ export const payouts = pgTable(
     unique('payouts_one_per_run').on(table.helperId, table.runAt),
     check('payouts_are_positive', sql`amount_cents > 0`),
     index().on(table.helperId, table.createdAt, table.id),
-    index().on(table.batchNumber, table.status),
+    // Two partial indexes, so that a Friday's new rows go only to the end of the small one.
+    index('payouts_awaiting_batch')
+      .on(table.createdAt)
+      .where(sql`batch_number is null and status = 'Pending'`),
+    index('payouts_in_batch')
+      .on(table.batchNumber, table.status, table.id, table.amountCents)
+      .where(sql`batch_number is not null`),
   ]
 );
 

@@ -1,0 +1,41 @@
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { helpers } from '../modules/helpers/tables';
+import type { Queue, Waiting } from './declare';
+import { nameOf } from './ui/content';
+
+type Column<Data> = AnyPgColumn<{ data: Data; notNull: true }>;
+
+interface HelperQueue {
+  title: string;
+  table: PgTable & { helperId: Column<string> };
+  /** Without it, every row of the table waits. */
+  waits?: SQL;
+  since: Column<Date>;
+  /** One more column for `describe`. */
+  detail?: Column<string>;
+  describe(row: { name: string; helperId: string; detail: string }): Omit<Waiting, 'since'>;
+}
+
+/** A table's rows that wait for staff, the oldest first. A deleted account waits for nothing. */
+export const helperQueue = ({
+  title,
+  table,
+  waits,
+  since,
+  detail = table.helperId,
+  describe,
+}: HelperQueue): Queue => ({
+  title,
+  async list({ db }, limit) {
+    const { id: helperId, firstName, surname, phone } = helpers;
+    const rows = await db
+      .select({ since, detail, helperId, firstName, surname, phone })
+      .from(table)
+      .innerJoin(helpers, eq(helpers.id, table.helperId))
+      .where(and(waits, isNull(helpers.deletedAt)))
+      .orderBy(since)
+      .limit(limit);
+    return rows.map((row) => ({ ...describe({ ...row, name: nameOf(row) }), since: row.since }));
+  },
+});
