@@ -15,7 +15,7 @@ import { dropSocket } from './http/sockets';
 import { serveWebApp } from './http/web-app';
 import { routes, sweeps } from './modules';
 import { findHousehold } from './modules/households/keys';
-import { findSignedIn } from './modules/sign-in/sessions';
+import { signedInFinder } from './modules/sign-in/find-signed-in';
 import type { Services } from './services';
 import { createSweeper } from './sweeps';
 
@@ -42,8 +42,9 @@ export async function buildApp(appParts: AppParts, modeRoutes?: Routes) {
   const services: Services = { ...parts, db, events: await openEventBus(connection, logFault) };
   const sweeper = createSweeper(sweeps, services, logFault);
 
+  const findSignedIn = signedInFinder(services);
   const findCaller: FindCaller = (token, audience) =>
-    audience === 'household' ? findHousehold(db, token) : findSignedIn(services, token);
+    audience === 'household' ? findHousehold(db, token) : findSignedIn(token);
 
   await beforeRoutes?.(app);
   await app.register(websocket, {

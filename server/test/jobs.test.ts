@@ -53,6 +53,7 @@ test('she can cancel until 24 hours before, and the offer reopens to everyone bu
   expect(await ok(early.act('cancel'))).toEqual(cancelled);
   expect(await ok(her.get('/jobs'))).toMatchObject({ strikes: 1 });
   const offer = `/offers/${early.offerId}`;
+  expect(await ok(her.get('/offers/declined'))).toEqual({ offers: [] });
   expect(await outcome(her.delete(`${offer}/decline`))).toBe('409 offer_gone');
   expect(await outcome(her.post(`${offer}/accept`))).toBe('404 not_found');
 

@@ -67,6 +67,8 @@ const worlds = fc.record({
   }),
 });
 
+const floorFor = (offer, now) => (Math.max(now, offer.start) >= riseAt ? 3200 : 3023);
+
 /** The rule as the specification words it, tried on every pair. */
 function matches(helper, offer, now) {
   const { weekday, minuteOfDay } = localTime(offer.start);
@@ -78,7 +80,7 @@ function matches(helper, offer, now) {
     !(helper.pausedUntil > now) &&
     offer.open &&
     offer.expires > now &&
-    offer.rate >= (Math.max(now, offer.start) >= riseAt ? 3200 : 3023) &&
+    offer.rate >= floorFor(offer, now) &&
     kmBetween(helper.home, offer.place) <= helper.radiusKm &&
     helper.availability.some(
       (block) => block.weekday === weekday && block.start <= from && to <= block.end
@@ -169,11 +171,23 @@ describe.each(engines)('matching on %s', (engine) => {
       for (const helper of people) {
         const hers = expected(helper);
         const pages = await everyPage(helper);
-        expect(pages.flat().map(({ id, distanceKm }) => [id, distanceKm])).toEqual(
-          hers.map(({ id, place }) => [id, Math.round(kmBetween(helper.home, place))])
-        );
+        const asShown = (offer) => ({
+          id: offer.id,
+          startAt: new Date(offer.start).toISOString(),
+          hourlyRateCents: offer.rate,
+          minWageCentsPerHour: floorFor(offer, now),
+          distanceKm: Math.round(kmBetween(helper.home, offer.place)),
+        });
+        expect(pages.flat()).toMatchObject(hers.map(asShown));
         expect(pages).toHaveLength(Math.ceil(hers.length / 20) || 1);
         if (pages.length > 1) seen.add('a second page');
+
+        const canBringBack = expected({ ...helper, declined: [] }).filter((offer) =>
+          helper.declined.includes(offer)
+        );
+        const declined = await ok(helper.get('/offers/declined'));
+        expect(declined.offers).toMatchObject(canBringBack.map(asShown));
+        if (canBringBack.length > 0) seen.add('a decline to undo');
 
         const { offersWithinKm } = await ok(
           helper.post('/offers/chart', { availability: helper.tryWeek })
@@ -217,6 +231,7 @@ describe.each(engines)('matching on %s', (engine) => {
     });
     await fc.assert(agrees, { seed: 2027, numRuns: 6, endOnFailure: true });
     expect([...seen].sort()).toEqual([
+      'a decline to undo',
       'a second page',
       'accept false',
       'accept true',

@@ -132,6 +132,20 @@ describe('tokens', () => {
     expect(await outcome(server.household.get('/offers'))).toBe('401 signed_out');
   });
 
+  test('requests that arrive together are each answered as their own sender', async () => {
+    const people = await Promise.all([1, 2, 3, 4].map(() => server.addHelper()));
+    const senders = [people[2], { accessToken: 'unknown' }, ...people, people[0]];
+    // Injected, they all reach the token lookup in one turn of the event loop.
+    const answers = await Promise.all(
+      senders.map(({ accessToken }) =>
+        server.app.inject({ url: '/api/me', headers: { authorization: `Bearer ${accessToken}` } })
+      )
+    );
+    expect(answers.map((answer) => [answer.statusCode, answer.json().phone])).toEqual(
+      senders.map(({ phone }) => [phone ? 200 : 401, phone])
+    );
+  });
+
   test('signing out ends that sign-in and its socket at once, and no other', async () => {
     const [here, elsewhere] = [await signIn(), await signIn()];
     const { closed } = await server.as(here.accessToken).openSocket();

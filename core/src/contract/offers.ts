@@ -6,6 +6,7 @@ import { availability, block } from './me';
 import { terms } from './terms';
 
 export const offersPerPage = 20;
+export const declinedOffersShown = 50;
 
 export const offer = terms.extend({
   id,
@@ -36,6 +37,13 @@ export const offerEndpoints = {
     summary: 'List the offers that match her, by start time and then id',
     query: pageQuery,
     answer: z.object({ offers: z.array(offer), nextCursor: z.string().nullable() }),
+  }),
+  declined: endpoint({
+    method: 'GET',
+    path: '/offers/declined',
+    audience: 'helper',
+    summary: `List the first ${declinedOffersShown} offers that she declined and can still bring back`,
+    answer: z.object({ offers: z.array(offer) }),
   }),
   hints: endpoint({
     method: 'GET',

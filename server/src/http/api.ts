@@ -2,7 +2,7 @@ import { serverTimeHeader } from '@dwj/core/contract/endpoint';
 import compress from '@fastify/compress';
 import etag from '@fastify/etag';
 import type { FastifyInstance } from 'fastify';
-import type { ZodType } from 'zod';
+import { compile, type ZodType } from 'zod';
 import type { Clock } from '../clock';
 import { Refusal } from '../refusal';
 import { admitCaller, type FindCaller } from './callers';
@@ -14,11 +14,10 @@ export async function setUpApi(api: FastifyInstance, clock: Clock, findCaller: F
     const { data, error } = schema.safeParse(input);
     return error ? { error: refuseInput(error, httpPart) } : { value: data };
   });
-  api.setSerializerCompiler<ZodType>(
-    ({ schema }) =>
-      (answer) =>
-        JSON.stringify(schema.parse(answer))
-  );
+  api.setSerializerCompiler<ZodType>(({ schema }) => {
+    const allowList = compile(schema);
+    return (answer) => JSON.stringify(allowList.parse(answer));
+  });
   api.setErrorHandler(answerError);
   api.setNotFoundHandler(() => {
     throw new Refusal('not_found', undefined, 'There is no such route.');
@@ -38,5 +37,10 @@ export async function setUpApi(api: FastifyInstance, clock: Clock, findCaller: F
   api.addHook('onRequest', admitCaller(findCaller));
 
   await api.register(etag, { weak: true });
-  await api.register(compress, { threshold: 300, globalDecompression: false });
+  // Up to a page of offers, one call to gzip costs less than setting up its stream.
+  await api.register(compress, {
+    threshold: 300,
+    syncThreshold: 16_384,
+    globalDecompression: false,
+  });
 }

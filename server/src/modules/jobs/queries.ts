@@ -10,7 +10,7 @@ import type { Database } from '../../db/connection';
 import { isBefore, oneSnapshot, toPage } from '../../db/paging';
 import { found } from '../../refusal';
 import { offers } from '../offers/tables';
-import { termColumns, toTerms } from '../offers/terms';
+import { termColumns } from '../offers/terms';
 import { countStrikes } from './strikes';
 import { isLiveState, jobs, type JobRow } from './tables';
 
@@ -33,7 +33,8 @@ export const toProgress = (job: JobRow) => ({
 
 const toJobs = (rows: Awaited<ReturnType<typeof selectJobs>>): Job[] =>
   rows.map(({ job, terms, address }) => ({
-    ...toTerms(terms, job.distanceKm),
+    ...terms,
+    distanceKm: job.distanceKm,
     ...toProgress(job),
     address: isCancelled(job.state) ? null : address,
   }));
@@ -67,7 +68,8 @@ export function listJobs(db: Database, helperId: string, now: Date, before?: Cur
 }
 
 /** An offer that she cancelled reopens to others, and never to her. */
-export async function hasGivenBack(db: Database, helperId: string, offerId: string) {
-  const hers = and(eq(jobs.helperId, helperId), eq(jobs.offerId, offerId));
-  return (await db.$count(jobs, and(hers, eq(jobs.state, 'CancelledByHelper')))) > 0;
-}
+export const offersGivenBack = (db: Database, helperId: string) =>
+  db
+    .select({ offerId: jobs.offerId })
+    .from(jobs)
+    .where(and(eq(jobs.helperId, helperId), eq(jobs.state, 'CancelledByHelper')));

@@ -2,7 +2,9 @@ import type { LiveEvent } from '@dwj/core/contract/live';
 import { sendEvent, type SocketGroups } from '../../http/sockets';
 import type { Services } from '../../services';
 import { findWhoKnewOf, findWhomToAlert } from '../matching/audience';
-import { readCard, toOffer } from '../matching/offer-card';
+import { toOffer } from '../matching/match';
+import { readCard } from '../offers/cards';
+import { readFloorForOffer } from '../wages/floors';
 
 /** Passes server events on to those helpers who are connected to this process. */
 export function relayEvents({ db, clock, events }: Services, byHelper: SocketGroups) {
@@ -15,9 +17,10 @@ export function relayEvents({ db, clock, events }: Services, byHelper: SocketGro
     const audience = await findWhomToAlert(db, offerId, now);
     const connected = audience.filter(({ helperId }) => byHelper.has(helperId));
     if (connected.length === 0) return;
-    const card = await readCard(db, offerId, now);
+    const card = await readCard(db, offerId);
+    const floor = await readFloorForOffer(db, new Date(card.startAt), now);
     for (const { helperId, km } of connected) {
-      tell(helperId, { type: 'offer.new', offer: toOffer(card, km) });
+      tell(helperId, { type: 'offer.new', offer: toOffer(card, [offerId, km, floor]) });
     }
   }
 

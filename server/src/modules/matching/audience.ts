@@ -2,12 +2,12 @@ import { maxRadiusKm } from '@dwj/core/rules/distance';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { cellsAround } from '../../db/grid';
-import { preparedOnce } from '../../db/prepared';
+import { oncePerDatabase } from '../../db/once';
 import { floors } from '../wages/floors';
 import { km, matches, seekers, suitsHer } from './rule';
 
 function helpersWhere(name: string, rule: SQL) {
-  const statement = preparedOnce((db) =>
+  const statement = oncePerDatabase((db) =>
     db
       .select({ helperId: sql<string>`told.id`, km: sql<number>`told.km` })
       .from(

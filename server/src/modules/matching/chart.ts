@@ -2,7 +2,7 @@ import type { Block } from '@dwj/core/rules/availability';
 import { maxRadiusKm } from '@dwj/core/rules/distance';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { preparedOnce } from '../../db/prepared';
+import { oncePerDatabase } from '../../db/once';
 import { toMultirange } from '../../db/week';
 import { isInHerCells, km, matches, oneSeeker } from './rule';
 
@@ -11,7 +11,7 @@ const atWidestRadius = oneSeeker({
   availability: sql`${sql.placeholder('availability')}::int4multirange`,
 });
 
-const rings = preparedOnce((db) =>
+const rings = oncePerDatabase((db) =>
   db
     .select({ radiusKm: sql<number>`ring.km`, count: sql<number>`ring.count` })
     .from(

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { Refusal } from '../../refusal';
-import { hasGivenBack } from '../jobs/queries';
+import { offersGivenBack } from '../jobs/queries';
 import { hideOffer } from '../offers/hide-offer';
 import { declines } from '../offers/tables';
 import { readOffer } from './read-offer';
@@ -21,7 +21,8 @@ export async function declineOffer(
 }
 
 export async function undoDecline(db: Database, helperId: string, offerId: string, now: Date) {
-  if (await hasGivenBack(db, helperId, offerId)) throw new Refusal('offer_gone');
+  const givenBack = await offersGivenBack(db, helperId);
+  if (givenBack.some((job) => job.offerId === offerId)) throw new Refusal('offer_gone');
   await db.delete(declines).where(herDecline(helperId, offerId));
   return readOffer(db, helperId, offerId, now);
 }

@@ -8,7 +8,7 @@ import {
 } from '@dwj/core/rules/availability';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
-import { preparedOnce } from '../../db/prepared';
+import { oncePerDatabase } from '../../db/once';
 import { toBlocks, toMultirange } from '../../db/week';
 import { readHelper } from '../helpers/queries';
 import { countOffersWithinKm } from './chart';
@@ -19,7 +19,7 @@ const worthTravellingFor = 3;
 
 const everyHour = weekdays.map((weekday) => ({ weekday, start: earliestStart, end: latestEnd }));
 
-const slotsOutsideHerHours = preparedOnce((db) =>
+const slotsOutsideHerHours = oncePerDatabase((db) =>
   db
     .select({ slot: sql<string>`missed.slot`, count: sql<number>`missed.count` })
     .from(

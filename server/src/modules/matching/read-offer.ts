@@ -2,10 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { found, Refusal } from '../../refusal';
 import { findJobFromOffer } from '../jobs/queries';
+import { cardColumns } from '../offers/cards';
 import { stateAt } from '../offers/offer-state';
 import { offers } from '../offers/tables';
-import { cardColumns, toOffer } from './offer-card';
-import { isFreeTime, isLawful, km, oneSeeker, suitsHer } from './rule';
+import { asMatch, toOffer } from './match';
+import { isFreeTime, isLawful, oneSeeker, suitsHer } from './rule';
 
 /** The offer as she sees it, or the refusal that says why she cannot have it. */
 export async function readOffer(db: Database, helperId: string, offerId: string, now: Date) {
@@ -18,7 +19,7 @@ export async function readOffer(db: Database, helperId: string, offerId: string,
   const fit = await db
     .select({
       card: cardColumns,
-      km: sql<number>`${km}`,
+      match: asMatch,
       isLawful: sql<boolean>`${isLawful}`,
       isFreeTime: sql<boolean>`${isFreeTime}`,
     })
@@ -29,5 +30,5 @@ export async function readOffer(db: Database, helperId: string, offerId: string,
     .then(found);
   if (!fit.isLawful) throw new Refusal('offer_gone');
   if (!fit.isFreeTime) throw new Refusal('schedule_clash');
-  return toOffer(fit.card, fit.km);
+  return toOffer(fit.card, fit.match);
 }

@@ -4,6 +4,7 @@ import { acceptOffer } from './accept-offer';
 import { countOffersWithinKm } from './chart';
 import { declineOffer, undoDecline } from './decline-offer';
 import { findHints } from './hints';
+import { listDeclined } from './list-declined';
 import { listOffers } from './list-offers';
 import { readOffer } from './read-offer';
 
@@ -11,6 +12,7 @@ export const matchingRoutes: Routes = (api, { db, clock }) => {
   serve(api, offerEndpoints.list, ({ caller, query }) =>
     listOffers(db, caller.id, clock.now(), query.cursor)
   );
+  serve(api, offerEndpoints.declined, ({ caller }) => listDeclined(db, caller.id, clock.now()));
   serve(api, offerEndpoints.hints, ({ caller }) => findHints(db, caller.id, clock.now()));
   serve(api, offerEndpoints.chart, async ({ caller, body }) => ({
     offersWithinKm: await countOffersWithinKm(db, caller.id, body.availability, clock.now()),

@@ -22,18 +22,24 @@ export const seekers = sql`
     and (paused_until is null or paused_until <= ${now})`;
 
 export const km = kmBetweenRows('o', 'h');
+export const floor = floorForOffer(sql`o.start_at`, now);
 
-export const isOpen = sql`o.state = 'Open' and o.expires_at > ${now}`;
-export const isLawful = sql`o.hourly_rate_cents >= ${floorForOffer(sql`o.start_at`, now)}`;
-export const isNear = sql`${km} <= h.radius_km`;
-export const isInHerHours = sql`h.availability @> o.slot`;
+const isOpen = sql`o.state = 'Open' and o.expires_at > ${now}`;
+export const isLawful = sql`o.hourly_rate_cents >= ${floor}`;
+const isNear = sql`${km} <= h.radius_km`;
+const isInHerHours = sql`h.availability @> o.slot`;
 export const isFreeTime = sql`not h.busy && tstzrange(o.start_at, o.end_at)`;
-export const isNotDeclined = sql`o.id <> all (h.declined)`;
+const isNotDeclined = sql`o.id <> all (h.declined)`;
+
+const isWithinReach = sql`${isNear} and ${isInHerHours}`;
 
 /** Place, hours and her own choice: whether the offer is hers to know of. */
-export const suitsHer = sql`${isNear} and ${isInHerHours} and ${isNotDeclined}`;
+export const suitsHer = sql`${isWithinReach} and ${isNotDeclined}`;
 
-export const matches = sql`${isOpen} and ${suitsHer} and ${isFreeTime} and ${isLawful}`;
+/** The whole rule but her own choice. */
+export const isOnOfferToHer = sql`${isOpen} and ${isWithinReach} and ${isFreeTime} and ${isLawful}`;
+
+export const matches = sql`${isOnOfferToHer} and ${isNotDeclined}`;
 
 /** Not part of the rule: it only steers the index to the offers that can be near. */
 export const isInHerCells = sql`o.cell = any (h.cells)`;

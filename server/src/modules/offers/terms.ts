@@ -1,4 +1,3 @@
-import type { Terms } from '@dwj/core/contract/terms';
 import { sql } from 'drizzle-orm';
 import { isoText } from '../../db/columns';
 import { offers } from './tables';
@@ -16,8 +15,3 @@ export const termColumns = {
   totalCents: offers.totalCents,
   tasks: offers.tasks,
 };
-
-export const toTerms = (row: Omit<Terms, 'distanceKm'>, distanceKm: number): Terms => ({
-  ...row,
-  distanceKm,
-});

@@ -3,9 +3,7 @@ import { dayMs, hourMs, minuteMs } from '@dwj/core/rules/local-time';
 import { and, eq, gt, inArray, lte, notExists, sql, type SQL } from 'drizzle-orm';
 import { later } from '../../clock';
 import type { Database } from '../../db/connection';
-import { preparedOnce } from '../../db/prepared';
 import { publish } from '../../events';
-import type { Caller } from '../../http/callers';
 import { found, Refusal } from '../../refusal';
 import { hashToken, randomToken } from '../../secrets';
 import type { Services } from '../../services';
@@ -86,30 +84,6 @@ export function signOut(db: Database, refreshToken: string) {
 /** Every token of a helper or an agent stops working at once, and their sockets close. */
 export const signOutEverywhere = (db: Database, accountId: string) =>
   endSessions(db, eq(sessions.accountId, accountId));
-
-const callerByToken = preparedOnce((db) =>
-  db
-    .select({ role: sessions.role, id: sessions.accountId, sessionId: sessions.id })
-    .from(tokens)
-    .innerJoin(sessions, eq(sessions.id, tokens.sessionId))
-    .where(
-      and(
-        eq(tokens.hash, sql.placeholder('hash')),
-        eq(tokens.kind, 'access'),
-        gt(tokens.expiresAt, sql.placeholder('now'))
-      )
-    )
-    .prepare('caller_by_token')
-);
-
-export async function findSignedIn(
-  { db, clock }: Store,
-  token: string
-): Promise<Caller | undefined> {
-  const now = clock.now().toISOString();
-  const [caller] = await callerByToken(db).execute({ hash: hashToken(token), now });
-  return caller;
-}
 
 export const forgetOldSessions: Sweep = async ({ db, clock }) => {
   const now = clock.now();
