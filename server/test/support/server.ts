@@ -140,12 +140,14 @@ export function standInAt(origin) {
 }
 
 /** The real server on a real database, with its clock held at Friday 8 January 2027, 10:00. */
-export async function startServer(engine = 'PGlite') {
-  const { app, services, sweeper, clock } = await buildStandIn(await connectTo(engine));
+export async function startServerOn(connection) {
+  const { app, services, sweeper, clock } = await buildStandIn(connection);
   clock.hold(new Date(sast('2027-01-08 10:00')));
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
   return { ...standInAt(origin), app, services, sweeper, db: services.db, stop: () => app.close() };
 }
+
+export const startServer = async (engine = 'PGlite') => startServerOn(await connectTo(engine));
 
 /** One server for all the tests of a file or a describe block. */
 export function serverForTests(engine?) {
