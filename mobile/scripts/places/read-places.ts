@@ -13,7 +13,7 @@ const longHeadings: Record<string, string> = { latitude: 'lat', longitude: 'lng'
 const longestText = 59;
 
 const toHeading = (cell: string) => longHeadings[foldName(cell)] ?? foldName(cell);
-const tidy = (cell = '') => cell.normalize('NFC').replace(/\s+/g, ' ').trim();
+const tidy = (cell = '') => cell.normalize('NFKC').replace(/\s+/g, ' ').trim();
 
 function readRows(text: string, delimiter: string) {
   const rows: { cells: string[]; line: number }[] = [];
@@ -58,8 +58,7 @@ export function readPlaces(text: string): PlaceRow[] {
     const fault = (words: string) => new PlacesFileError(`Line ${line}: ${words}`);
     const cell = (heading: string) => tidy(cells[headings.indexOf(heading)]);
 
-    function words(heading: string) {
-      const value = cell(heading);
+    function words(heading: string, value = cell(heading)) {
       if (foldName(value) && value.length <= longestText) return value;
       throw fault(
         `${heading} "${value}" must be a name in Latin letters, at most ${longestText} long.`
@@ -81,7 +80,11 @@ export function readPlaces(text: string): PlaceRow[] {
       municipality: words('municipality'),
       lat: degrees('lat'),
       lng: degrees('lng'),
-      otherNames: cell('altnames').split('|').map(tidy).filter(foldName),
+      otherNames: cell('altnames')
+        .split('|')
+        .map(tidy)
+        .filter(Boolean)
+        .map((name) => words('alt_names', name)),
       check: cell('check'),
     };
     if (isInSouthAfrica(place)) return place;
