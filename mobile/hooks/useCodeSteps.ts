@@ -8,9 +8,11 @@ import { useFormat } from './useFormat';
 import { useNow } from './useNow';
 import { useWrite } from './useWrite';
 
-const inSeconds = (seconds: number) => serverNow() + seconds * 1000;
-const endOfWait = ({ details }: RequestFailure) =>
-  inSeconds(Number(details.retryAfterSeconds ?? resendAfterSeconds));
+type Wait = { from: number; seconds: number };
+
+const startWait = (seconds: number): Wait => ({ from: serverNow(), seconds });
+const waitAfter = ({ details }: RequestFailure) =>
+  startWait(Number(details.retryAfterSeconds ?? resendAfterSeconds));
 
 type CodeCalls = {
   send: (phone: string) => Promise<{ resendAfterSeconds: number }>;
@@ -23,11 +25,11 @@ export function useCodeSteps(calls: CodeCalls) {
   const { announce } = useNotice();
   const format = useFormat();
   const now = useNow();
-  const [sent, setSent] = useState<{ phone: string; resendAt: number } | null>(null);
-  const [lockedUntil, setLockedUntil] = useState(0);
+  const [sent, setSent] = useState<{ phone: string; wait: Wait } | null>(null);
+  const [lockout, setLockout] = useState<Wait>();
 
   const noteLock = (error: Error) =>
-    failedWith(error, 'code_locked') && setLockedUntil(endOfWait(error));
+    failedWith(error, 'code_locked') && setLockout(waitAfter(error));
 
   const verify = useWrite({ send: calls.confirm, onError: noteLock, quiet: true });
 
@@ -36,17 +38,23 @@ export function useCodeSteps(calls: CodeCalls) {
       try {
         const answer = await calls.send(phone);
         if (sent) announce({ message: t('signIn.resent'), tone: 'success' });
-        setSent({ phone, resendAt: inSeconds(answer.resendAfterSeconds) });
+        setSent({ phone, wait: startWait(answer.resendAfterSeconds) });
       } catch (error) {
         // A code is already on its way, perhaps after an answer that was lost: let her type it.
         if (!failedWith(error, 'code_too_soon')) throw error;
-        setSent({ phone, resendAt: endOfWait(error) });
+        setSent({ phone, wait: waitAfter(error) });
       }
     },
     onSuccess: () => verify.reset(),
     onError: noteLock,
     quiet: true,
   });
+
+  function timeLeft(wait?: Wait) {
+    // `now` ticks once a second, so it may be from before the wait began.
+    const ms = wait ? wait.seconds * 1000 - Math.max(0, now - wait.from) : 0;
+    return ms > 0 ? format.wait(ms) : undefined;
+  }
 
   function clearFailure() {
     if (sendCode.error) sendCode.reset();
@@ -55,15 +63,12 @@ export function useCodeSteps(calls: CodeCalls) {
 
   // The wait is counted down here, so the server's one-off words for it are not shown.
   const failed = [sendCode, verify].find(({ error }) => error && !failedWith(error, 'code_locked'));
-  const lock =
-    lockedUntil > now
-      ? t('refusals.code_locked', { wait: format.countdown(lockedUntil, now) })
-      : undefined;
+  const lockLeft = timeLeft(lockout);
 
   return {
     sentTo: sent?.phone,
-    resendWait: sent && sent.resendAt > now ? format.countdown(sent.resendAt, now) : undefined,
-    lock,
+    resendWait: timeLeft(sent?.wait),
+    lock: lockLeft && t('refusals.code_locked', { wait: lockLeft }),
     failure: failed?.failure,
     sending: sendCode.busy,
     verifying: verify.busy,
@@ -73,7 +78,7 @@ export function useCodeSteps(calls: CodeCalls) {
     clearFailure,
     changeNumber() {
       setSent(null);
-      setLockedUntil(0);
+      setLockout(undefined);
       clearFailure();
     },
   };
