@@ -16,6 +16,11 @@ test('an agent registers a helper, who then signs in and finds the account ready
     await button('Send code').click();
     await enterCode(phone, 'Start registration');
   }
+  async function stayAfter(wayOut: string) {
+    await button(wayOut).click();
+    await expect(text('Leave without saving?')).toBeVisible();
+    await button('Back').click();
+  }
 
   const desk = await openDesk(browser, world.origin);
   await desk.goto('/desk/agents');
@@ -30,6 +35,8 @@ test('an agent registers a helper, who then signs in and finds the account ready
   await joining.fillProfile('Lindiwe', 'Khumalo');
   await joining.chooseSuburb('tembisa', 'Thembisa, Ekurhuleni');
   await expectAccessible(page);
+  await stayAfter('Later');
+  await expect(field('First name')).toHaveValue('Lindiwe');
   await button('Next').click();
   await joining.chooseId('Smart ID card');
   await joining.take('Front of the card', await photoOfCard());
@@ -57,8 +64,20 @@ test('an agent registers a helper, who then signs in and finds the account ready
   await joining.photographBook();
   await button('Send photos').click();
   await button(/^Use Mon–Fri/).click();
+  await expectAccessible(page);
+  await stayAfter('Later');
+  await stayAfter('Go back');
   await button('Next').click();
   await expect(field('Account holder')).toHaveValue('Lindiwe Khumalo');
+  await joining.fillBank('Capitec', '1234567890');
+  await expectAccessible(page);
+  await button('Send code').click();
+  await button('Correct the details').click();
+  await stayAfter('Skip: no bank account yet');
+  await button('Go back').click();
+  await button('Leave').click();
+  await button('Next').click();
+  await expect(field('Account number')).toHaveValue('');
   await joining.fillBank('Capitec', '1234567890');
   await button('Send code').click();
   await enterCode(lindiwe, 'Save bank details');

@@ -28,6 +28,7 @@ test('acceptance check 1: a new number opens the profile, until it is filled in'
   await expect(field('Voornaam')).toHaveValue('Thandi2');
   await page.getByRole('radio', { name: 'English' }).click();
   await button('Sign out').click();
+  await button('Leave').click();
   await expect(text('Work near your home')).toBeVisible();
 });
 
@@ -90,6 +91,9 @@ test('a new number reaches a first offer, through approval at the desk', async (
 
   await expect(text('R 160,00')).toBeVisible();
   await expect(text('We are checking your ID')).toHaveCount(0);
+  await page.goto('/join/id-check');
+  await expect(text('Your ID is approved')).toBeVisible();
+  await expectAccessible(page);
   await desk.close();
 });
 

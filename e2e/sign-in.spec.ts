@@ -43,6 +43,7 @@ test('a code can be sent again after a minute, and five wrong ones lock her out 
 
   await askForCode(page, `+27 (0)${phone.slice(3, 5)}-${phone.slice(5)}`);
   await expect(button(page, /^Send a new code in/)).toBeDisabled();
+  await expectAccessible(page);
   await moveTo('10:01', '01:00');
   await button(page, /^Send a new code$/).click();
   await expect(page.getByText('We sent a new code.')).toBeVisible();

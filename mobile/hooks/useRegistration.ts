@@ -22,8 +22,9 @@ function firstUnfinished({ helper, idCheck, bank }: Registration): RegistrationS
 export function useRegistration(id: string, onFinished: () => void) {
   const queryClient = useQueryClient();
   const query = useQuery(registrationQuery(id));
-  const [step, goTo] = useState<RegistrationStep>();
-  if (!step && query.data) goTo(firstUnfinished(query.data));
+  const [current, setCurrent] = useState<{ step: RegistrationStep; edited: boolean }>();
+  const goTo = (step: RegistrationStep) => setCurrent({ step, edited: false });
+  if (!current && query.data) goTo(firstUnfinished(query.data));
   const params = { id };
 
   async function saveThen(next: RegistrationStep, saving: Promise<Registration>) {
@@ -57,5 +58,14 @@ export function useRegistration(id: string, onFinished: () => void) {
     quiet: true,
   });
 
-  return { query, step, goTo, profile, idSubmitter, hours, bankCalls, finish };
+  return {
+    query,
+    step: current?.step,
+    /** Whether this step holds typing that the server has not got. */
+    edited: current?.edited ?? false,
+    noteEdit: () => setCurrent((latest) => latest && { ...latest, edited: true }),
+    actions: { goTo, profile, idSubmitter, hours, bankCalls, finish },
+  };
 }
+
+export type RegistrationActions = ReturnType<typeof useRegistration>['actions'];

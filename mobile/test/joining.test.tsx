@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as picker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
+import * as clock from '~/hooks/useNow';
 import { endSession } from '~/services/backend/session';
 import * as transport from '~/services/backend/transport';
 import FaceCountPage from '~/services/device/faces/FaceCountPage';
@@ -77,6 +79,34 @@ test('with location denied, she sets her home by suburb and goes on to the ID ch
   await tap('Next');
 
   expect(await screen.findByText('Type of ID')).toBeOnTheScreen();
+});
+
+test('the wait for a new code starts at one minute, however old the last tick is', async () => {
+  // A clock that has not ticked since the screen opened.
+  const ticks = jest.spyOn(clock, 'useNow').mockReturnValue(0);
+  await openApp('/');
+  await type('Cellphone number', newPhone());
+  await tap('Send code');
+
+  expect(await screen.findByText(/Send a new code in/)).toHaveTextContent(/in 1 min$/);
+  ticks.mockRestore();
+});
+
+test.each([
+  [/My profile/, 'First name', 'Zanele'],
+  [/Bank details/, 'Account number', '1234567'],
+])('going back by the navigator, as a swipe does, asks first on %s', async (row, label, typed) => {
+  await openApp('/account', await world.addHelper());
+  await tap(row);
+  if (label === 'Account number') await tap('Change bank details');
+  await type(label, typed);
+  await act(async () => router.back());
+  await tap('Back');
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(typed);
+
+  await act(async () => router.back());
+  await tap('Leave');
+  await waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
 });
 
 test('a denied camera stops the ID check and links to settings', async () => {

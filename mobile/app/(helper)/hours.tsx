@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HoursForm } from '~/components/hours/HoursForm';
-import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
+import { LeaveSheet } from '~/components/ui/LeaveSheet';
 import { useFormat } from '~/hooks/useFormat';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useOfferAccess } from '~/hooks/useOfferAccess';
@@ -55,15 +55,7 @@ function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: bo
         note={edited ? undefined : filledIn}
         onSubmit={save.run}
       />
-      <ConfirmSheet
-        open={guard.asking}
-        title={t('hours.leave.question')}
-        message={t('hours.leave.message')}
-        confirmLabel={t('hours.leave.confirm')}
-        danger
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <LeaveSheet guard={guard} message={t('hours.leave.message')} />
     </>
   );
 }

@@ -1,36 +1,53 @@
+import type { Me } from '@dwj/core/contract/me';
 import { formatPhone } from '@dwj/core/rules/phone';
 import { Redirect } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '~/components/profile/ProfileForm';
 import { ActionButton } from '~/components/ui/ActionButton';
 import { Note } from '~/components/ui/Banner';
+import { LeaveSheet } from '~/components/ui/LeaveSheet';
 import { useSignedIn } from '~/contexts/SignInProvider';
 import { useLanguageChoice } from '~/hooks/useLanguageChoice';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useMe } from '~/hooks/useMe';
 import { useProfile } from '~/hooks/useProfile';
 
 export default function FirstProfileRoute() {
+  const { data: me } = useMe();
+  if (!me) return null;
+  return me.hasProfile ? <Redirect href="/join/id-check" withAnchor /> : <FirstProfile me={me} />;
+}
+
+function FirstProfile({ me }: { me: Me }) {
   const { t } = useTranslation();
   const { signOut } = useSignedIn();
   const { language } = useLanguageChoice();
-  const { data: me } = useMe();
   const { form, speak } = useProfile();
+  const [edited, setEdited] = useState(false);
+  const guard = useLeaveGuard(edited);
 
-  if (!me) return null;
-  if (me.hasProfile) return <Redirect href="/join/id-check" withAnchor />;
   return (
     <ProfileForm
       {...form}
       title={t('joining.profile.title')}
       onBack={false}
-      headerAction={<ActionButton variant="link" label={t('common.signOut')} onPress={signOut} />}
+      headerAction={
+        <ActionButton
+          variant="link"
+          label={t('common.signOut')}
+          onPress={guard.askBefore(signOut)}
+        />
+      }
       initial={{ ...me, language }}
+      onEdit={() => setEdited(true)}
       onLanguage={speak}
       submitLabel={t('joining.next')}>
       <Note
         icon="cellphone"
         message={t('joining.profile.signedInAs', { phone: formatPhone(me.phone) })}
       />
+      <LeaveSheet guard={guard} />
     </ProfileForm>
   );
 }

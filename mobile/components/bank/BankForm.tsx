@@ -13,6 +13,7 @@ import { BankChooser, type ListedBank } from './BankChooser';
 type BankFormProps = Omit<SharedFormProps, 'forSomeoneElse'> & {
   initial: Partial<BankDetails>;
   onSubmit: (details: BankDetails) => void;
+  onEdit: () => void;
   busy: boolean;
   error?: string;
 };
@@ -32,8 +33,9 @@ export function BankForm({ initial, onSubmit, busy, error, children, ...header }
   function choose(bank: ListedBank | null) {
     if (bank === chosen) return;
     setChosen(bank);
-    setValue('bank', bank?.name ?? '', { shouldValidate: isSubmitted });
-    setValue('branchCode', bank?.branchCode ?? '', { shouldValidate: isSubmitted });
+    const asTyped = { shouldDirty: true, shouldValidate: isSubmitted };
+    setValue('bank', bank?.name ?? '', asTyped);
+    setValue('branchCode', bank?.branchCode ?? '', asTyped);
   }
 
   const field = (name: Exclude<keyof BankDetails, 'accountType'>) => ({

@@ -11,6 +11,7 @@ type BankStepsProps = SharedFormProps & {
   helper: Me;
   saved: BankAccount | null;
   calls: BankCalls;
+  onEdit: () => void;
 };
 
 /** The bank form, then the same details once more beside the code that confirms them. */

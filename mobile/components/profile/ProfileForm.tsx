@@ -27,6 +27,7 @@ type ProfileFormProps = SharedFormProps & {
   initial: Me;
   submitLabel: string;
   onSubmit: (profile: Profile) => void;
+  onEdit: () => void;
   onLanguage?: (language: Language) => void;
   busy: boolean;
   error?: string;

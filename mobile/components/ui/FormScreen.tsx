@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
-import { ConfirmSheet } from './ConfirmSheet';
-import { goBack, type HeaderProps } from './Header';
+import type { HeaderProps } from './Header';
 import { Screen } from './Screen';
 import { FieldError } from './TextField';
 
@@ -12,19 +11,23 @@ type FormScreenProps = HeaderProps & {
   /** Why the last save failed. */
   error?: string;
   formState: { isDirty: boolean; errors: object };
+  /** The form now holds something that leaving would lose. */
+  onEdit: () => void;
 };
 
-/** A react-hook-form with its button pinned below. Going back asks first if anything was typed. */
+/** A react-hook-form with its button pinned below. */
 export function FormScreen(props: FormScreenProps) {
-  const { children, submit, error, formState, onBack = goBack, ...header } = props;
+  const { children, submit, error, formState, onEdit, ...header } = props;
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const reportEdit = useEffectEvent(onEdit);
+  useEffect(() => {
+    if (formState.isDirty) reportEdit();
+  }, [formState.isDirty]);
   // The field in question may be scrolled out of sight.
   const hasMistakes = Object.keys(formState.errors).length > 0;
   return (
     <Screen
       {...header}
-      onBack={onBack && formState.isDirty ? () => setAsking(true) : onBack}
       footer={
         <>
           <FieldError message={hasMistakes ? t('joining.checkTheForm') : error} />
@@ -32,17 +35,6 @@ export function FormScreen(props: FormScreenProps) {
         </>
       }>
       {children}
-      <ConfirmSheet
-        open={asking}
-        title={t('hours.leave.question')}
-        confirmLabel={t('hours.leave.confirm')}
-        danger
-        onConfirm={() => {
-          setAsking(false);
-          if (onBack) onBack();
-        }}
-        onClose={() => setAsking(false)}
-      />
     </Screen>
   );
 }

@@ -4,34 +4,49 @@ import { BankCard } from '~/components/bank/BankCard';
 import { BankSteps } from '~/components/bank/BankSteps';
 import { ActionButton } from '~/components/ui/ActionButton';
 import { Banner, Note } from '~/components/ui/Banner';
+import { LeaveSheet } from '~/components/ui/LeaveSheet';
 import { QueryState } from '~/components/ui/QueryState';
 import { Screen } from '~/components/ui/Screen';
 import { useNotice } from '~/contexts/NoticeProvider';
 import { useBank } from '~/hooks/useBank';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useMe } from '~/hooks/useMe';
 
 export default function BankRoute() {
   const { t } = useTranslation();
   const { announce } = useNotice();
   const [changing, setChanging] = useState(false);
+  const [edited, setEdited] = useState(false);
   const { data: me } = useMe();
-  const { bank, calls } = useBank(() => {
+
+  function closeForm() {
     setChanging(false);
+    setEdited(false);
+  }
+
+  const { bank, calls } = useBank(() => {
+    closeForm();
     announce({ message: t('joining.bank.saved'), tone: 'success' });
   });
   const title = t('joining.bank.title');
   const saved = bank.data?.account;
+  const showsForm = saved !== undefined && (changing || !saved);
+  const guard = useLeaveGuard(showsForm && edited);
 
-  if (me && saved !== undefined && (changing || !saved)) {
+  if (me && showsForm) {
     return (
-      <BankSteps
-        title={title}
-        onBack={saved ? () => setChanging(false) : undefined}
-        helper={me}
-        saved={saved}
-        calls={calls}>
-        <Note message={t(saved ? 'joining.bank.changeWarning' : 'joining.bank.why')} />
-      </BankSteps>
+      <>
+        <BankSteps
+          title={title}
+          onBack={saved ? guard.askBefore(closeForm) : undefined}
+          onEdit={() => setEdited(true)}
+          helper={me}
+          saved={saved}
+          calls={calls}>
+          <Note message={t(saved ? 'joining.bank.changeWarning' : 'joining.bank.why')} />
+        </BankSteps>
+        <LeaveSheet guard={guard} />
+      </>
     );
   }
   return (

@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileForm } from '~/components/profile/ProfileForm';
 import { goBack } from '~/components/ui/Header';
+import { LeaveSheet } from '~/components/ui/LeaveSheet';
 import { useNotice } from '~/contexts/NoticeProvider';
 import { useLanguageChoice } from '~/hooks/useLanguageChoice';
+import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useMe } from '~/hooks/useMe';
 import { useProfile } from '~/hooks/useProfile';
 
@@ -11,18 +14,25 @@ export default function EditProfileRoute() {
   const { announce } = useNotice();
   const { language } = useLanguageChoice();
   const { data: me } = useMe();
+  const [edited, setEdited] = useState(false);
+  const guard = useLeaveGuard(edited);
   const { form } = useProfile(() => {
     announce({ message: t('joining.profile.saved'), tone: 'success' });
+    guard.lift();
     goBack();
   });
 
   if (!me) return null;
   return (
-    <ProfileForm
-      {...form}
-      title={t('joining.profile.title')}
-      initial={{ ...me, language }}
-      submitLabel={t('common.save')}
-    />
+    <>
+      <ProfileForm
+        {...form}
+        title={t('joining.profile.title')}
+        initial={{ ...me, language }}
+        submitLabel={t('common.save')}
+        onEdit={() => setEdited(true)}
+      />
+      <LeaveSheet guard={guard} />
+    </>
   );
 }
