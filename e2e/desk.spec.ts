@@ -1,6 +1,7 @@
+import { pages } from '../server/src/desk/parts';
 import { idForm, picture, profile } from '../server/test/support/joining';
 import { openDesk } from './support/desk';
-import { expect, expectAccessible, test } from './support/fixtures';
+import { expect, expectAccessible, january, kmFromHome, test } from './support/fixtures';
 
 test('staff review an ID beside the selfie, on pages that pass axe and their own CSP', async ({
   browser,
@@ -13,7 +14,6 @@ test('staff review an ID beside the selfie, on pages that pass axe and their own
     '/me/verification',
     idForm({ selfie: await picture(600, 800).jpeg().toBuffer() })
   );
-  await world.postOffer();
 
   const desk = await openDesk(browser, world.origin);
   const blocked = [];
@@ -24,7 +24,6 @@ test('staff review an ID beside the selfie, on pages that pass axe and their own
     sameSite: 'Lax',
     path: '/desk',
   });
-  await expectAccessible(desk);
 
   await desk.getByRole('link', { name: 'Zoë Deskwork' }).click();
   const selfie = desk.getByRole('img', { name: 'Selfie' });
@@ -49,15 +48,71 @@ test('staff review an ID beside the selfie, on pages that pass axe and their own
   await desk.waitForURL(/q=deskwork/);
   await desk.getByRole('link', { name: 'Zoë Deskwork' }).click();
   await expect(desk.getByRole('heading', { name: 'Zoë Deskwork' })).toBeVisible();
-  await expectAccessible(desk);
 
-  for (const path of ['/offers', '/offers/new', '/minimum-wage']) {
-    await desk.goto(`/desk${path}`);
-    await expectAccessible(desk);
-  }
   await desk.getByRole('button', { name: 'Sign out' }).click();
   await expect(desk.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await expectAccessible(desk);
   expect(blocked).toEqual([]);
+  await desk.context().close();
+});
+
+test('every page of the desk passes axe, with work on it', async ({ browser, world }) => {
+  const helper = await world.addHelper({ verification: 'None' });
+  await helper.call('POST', '/me/verification', idForm());
+  const desk = await openDesk(browser, world.origin);
+  const press = (name) => desk.getByRole('button', { name }).click();
+  const follow = (name) => desk.getByRole('link', { name }).first().click();
+  const checked = [];
+  async function check(path?) {
+    if (path) await desk.goto(`/desk${path}`);
+    await desk.waitForLoadState();
+    await expectAccessible(desk);
+    checked.push(await desk.getByRole('heading', { level: 1 }).textContent());
+  }
+
+  await desk.goto(`/desk/helpers/${helper.id}`);
+  await follow('Try 1');
+  await check();
+  await press('Approve');
+  await desk.getByRole('status').waitFor();
+
+  await world.postOffer();
+  const soon = { ...kmFromHome(0), startAt: january(8, '10:10'), endAt: january(8, '12:00') };
+  const job = await helper.call('POST', `/offers/${(await world.postOffer(soon)).id}/accept`);
+  await world.household('POST', `/jobs/${job.id}/confirm-check-in`);
+  await world.household('POST', `/jobs/${job.id}/messages`, { text: 'Use the side gate' });
+  await helper.call('POST', `/jobs/${job.id}/check-out`);
+  await helper.call('POST', '/support/messages', { text: 'When is my payout?' });
+  const complaint = { category: 'safety', text: 'The dog was loose', jobId: job.id };
+  const report = await helper.call('POST', '/reports', complaint);
+
+  await desk.goto(`/desk/helpers/${helper.id}`);
+  await desk.getByLabel('Adjustment, in rand').fill('20');
+  await desk.getByLabel('Reason for the adjustment').fill('Taxi fare');
+  await press('Adjust');
+  await press('as a closing balance');
+  await desk.getByRole('status').getByText('next batch').waitFor();
+  await check();
+  await desk.goto('/desk/payouts');
+  await press('Make a batch');
+  await desk.waitForURL(/batches/);
+  await check();
+  await follow('DWJ');
+  await desk.waitForURL(/payouts/);
+  await check();
+
+  await check('/minimum-wage');
+  await desk.getByLabel('Rand per hour').fill('36');
+  await desk.getByLabel('From').fill('1/1/2027');
+  await press('See what it will do');
+  await desk.waitForURL(/2027-01-01/);
+  await check();
+
+  const hers = ['support', 'ledgers', 'bank-accounts'].map((page) => `/${page}/${helper.id}`);
+  const lists = ['/', '/helpers', '/offers', '/offers/new', '/payouts', '/agents', '/log'];
+  for (const path of [...hers, ...lists, `/jobs/${job.id}`, `/reports/${report.id}`])
+    await check(path);
+  expect(checked.sort()).toEqual(pages.map(({ title }) => title).sort());
+  await check('/nowhere');
   await desk.context().close();
 });

@@ -1,7 +1,7 @@
 import { standInStaff } from '@dwj/core/contract/stand-in';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
-import { parts } from '../src/desk/parts';
+import { actions, pages } from '../src/desk/parts';
 import { disableStaff, saveStaff } from '../src/desk/staff/accounts';
 import { staff } from '../src/desk/staff/tables';
 import { agents } from '../src/modules/agents/tables';
@@ -23,8 +23,7 @@ test('every page is closed to strangers and to the app’s tokens', async () => 
   const [stranger, helper] = [deskBrowser(server.origin), await server.addHelper()];
   stranger.cookies.set('desk_session', helper.accessToken);
   const [signInForm] = (await stranger.send('/sign-in')).forms;
-  const paths = parts.flatMap(({ pages = [] }) => pages.map(({ path }) => path));
-  for (const path of ['', '/helpers/:id', '/photos/:id', ...paths]) {
+  for (const path of ['', '/photos/:id', ...pages.map(({ path }) => path)]) {
     const filled = path.replace(/:\w+/, helper.id);
     expect((await stranger.send(filled)).path, path).toBe('/sign-in');
     const posted = await stranger.send(filled, signInForm);
@@ -47,7 +46,7 @@ test('every page of the menu opens, with no script allowed and nothing cached', 
   for (const path of ['/nowhere', '/helpers/1', '/log?before=1e30', '/helpers?q=%00']) {
     expect((await desk.open(path)).status, path).toBe(404);
   }
-  const names = parts.flatMap(({ actions = [] }) => actions.map(({ name }) => name));
+  const names = actions.map(({ name }) => name);
   expect(new Set(names).size, 'each action has its own name').toBe(names.length);
   expect(names).toEqual(expect.arrayContaining(financialActions));
 });

@@ -7,9 +7,7 @@ import { readPhoto } from '../modules/photos/queries';
 import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { deskPrefix, type Page, type PageVisit } from './declare';
-import { helperPage } from './pages/helper';
-import { queuesPage } from './pages/queues';
-import { parts } from './parts';
+import { actions, pages } from './parts';
 import { cookieSettings, noticeCookie, sessionCookie } from './shell/cookies';
 import type { Failure, Typed } from './shell/failure';
 import { guardDesk } from './shell/guards';
@@ -20,12 +18,6 @@ import { serveSignIn, signInPage } from './shell/sign-in';
 import { dropKeptForm } from './staff/sessions';
 import { stylesheet } from './ui/stylesheet';
 
-const pages: Page[] = [
-  queuesPage(parts),
-  helperPage(parts),
-  ...parts.flatMap((part) => part.pages ?? []),
-];
-const actions = parts.flatMap((part) => part.actions ?? []);
 const sendPage = pageSender(pages.filter((page) => page.menu));
 
 function readAddress<Input>({ query, params }: FastifyRequest, input: z.ZodType<Input>) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { parts } from '../../src/desk/parts';
+import { actions } from '../../src/desk/parts';
 import { seed, shortOrLong } from './support/length';
 import { fieldsOf, goodBody, isForm, paramsOf, send } from './support/requests';
 import { jpeg, setScene, startListingRoutes } from './support/scene';
@@ -92,7 +92,7 @@ test('generated bad requests to every route and desk action give no 500', async 
 
   const { forms } = await desk.open('/agents');
   const anyPage = server.routes.find(({ name }) => name === 'POST /desk/agents');
-  for (const action of parts.flatMap((part) => part.actions ?? [])) {
+  for (const action of actions) {
     const typed = (field) =>
       /id$/i.test(field)
         ? fc.constantFrom(...ids)
