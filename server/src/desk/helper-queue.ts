@@ -1,5 +1,6 @@
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { namedHelper } from '../modules/helpers/queries';
 import { helpers } from '../modules/helpers/tables';
 import type { Queue, Waiting } from './declare';
 import { nameOf } from './ui/content';
@@ -28,14 +29,16 @@ export const helperQueue = ({
 }: HelperQueue): Queue => ({
   title,
   async list({ db }, limit) {
-    const { id: helperId, firstName, surname, phone } = helpers;
     const rows = await db
-      .select({ since, detail, helperId, firstName, surname, phone })
+      .select({ since, detail, helper: namedHelper })
       .from(table)
       .innerJoin(helpers, eq(helpers.id, table.helperId))
       .where(and(waits, isNull(helpers.deletedAt)))
       .orderBy(since)
       .limit(limit);
-    return rows.map((row) => ({ ...describe({ ...row, name: nameOf(row) }), since: row.since }));
+    return rows.map(({ helper, ...row }) => ({
+      ...describe({ name: nameOf(helper), helperId: helper.id, detail: row.detail }),
+      since: row.since,
+    }));
   },
 });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/connection';
 import { listMessages } from '../../modules/chat/queries';
 import { findJobThread } from '../../modules/chat/thread';
+import { namedHelper } from '../../modules/helpers/queries';
 import { helpers } from '../../modules/helpers/tables';
 import { listReports } from '../../modules/reports/queries';
 import { setReportStatus } from '../../modules/reports/set-status';
@@ -39,7 +40,7 @@ const markedAs = (status: ReportStatus) => statusNames[status].toLowerCase();
 
 const selectReports = (db: Database) =>
   db
-    .select({ report: reports, helper: helpers })
+    .select({ report: reports, helper: { ...namedHelper, deletedAt: helpers.deletedAt } })
     .from(reports)
     .innerJoin(helpers, eq(helpers.id, reports.helperId));
 

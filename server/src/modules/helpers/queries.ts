@@ -4,6 +4,14 @@ import type { Database } from '../../db/connection';
 import { found } from '../../refusal';
 import { helpers } from './tables';
 
+/** The columns that a list needs to name her. */
+export const namedHelper = {
+  id: helpers.id,
+  firstName: helpers.firstName,
+  surname: helpers.surname,
+  phone: helpers.phone,
+};
+
 const selectHelper = (db: Database, helperId: string) =>
   db
     .select()

@@ -1,4 +1,5 @@
-import { workPay } from '@dwj/core/rules/pay';
+import { minutesBetween } from '@dwj/core/rules/local-time';
+import { payForMinutes } from '@dwj/core/rules/pay';
 import { earningHoldMs } from '@dwj/core/rules/payout-day';
 import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { later } from '../../clock';
@@ -11,18 +12,18 @@ import { addEntries, sumOfEntries, type NewEntry } from '../wallet/ledger';
 import { ledgerEntries } from '../wallet/tables';
 import { jobs } from './tables';
 
+const isTopUpOfJob = and(
+  eq(ledgerEntries.helperId, jobs.helperId),
+  eq(ledgerEntries.jobId, jobs.id),
+  isNotNull(ledgerEntries.minWageCentsPerHour)
+);
+
+/** What rises of the floor have added to a job so far. */
+export const toppedUpCents =
+  sql`(select ${sumOfEntries()} from ${ledgerEntries} where ${isTopUpOfJob})`.mapWith(Number);
+
 /** Finished jobs, each with its terms, the floor of its date and what a rise has added so far. */
-export async function readWorkedJobs(tx: Database, jobIds: string[], under = floors) {
-  const toppedUp = tx
-    .select({ cents: sumOfEntries() })
-    .from(ledgerEntries)
-    .where(
-      and(
-        eq(ledgerEntries.helperId, jobs.helperId),
-        eq(ledgerEntries.jobId, jobs.id),
-        isNotNull(ledgerEntries.minWageCentsPerHour)
-      )
-    );
+export async function readWorkedJobs(tx: Database, jobIds: string[]) {
   const rows = await tx
     .select({
       job: jobs,
@@ -30,12 +31,12 @@ export async function readWorkedJobs(tx: Database, jobIds: string[], under = flo
       transportCents: offers.transportCents,
       totalCents: offers.totalCents,
       floorCents: floorOn(jobs.startAt),
-      toppedUpCents: sql`${toppedUp}`.mapWith(Number),
+      toppedUpCents,
     })
     .from(jobs)
     .innerJoin(offers, eq(offers.id, jobs.offerId))
     .innerJoin(helpers, eq(helpers.id, jobs.helperId))
-    .crossJoin(under)
+    .crossJoin(floors)
     .where(and(inArray(jobs.id, jobIds), isNull(helpers.deletedAt)));
   return rows.flatMap(({ job: { checkInAt, checkOutAt, ...job }, ...pay }) =>
     checkInAt && checkOutAt ? [{ ...job, ...pay, checkInAt, checkOutAt }] : []
@@ -58,16 +59,24 @@ export const entryFor = (job: WorkedJob, createdAt: Date) => ({
   availableAt: job.state === 'Disputed' ? null : payReleasedAt(job, createdAt),
 });
 
+type Rates = Pick<WorkedJob, 'hourlyRateCents' | 'floorCents' | 'toppedUpCents'>;
+
+/** What is still needed to lift these minutes to the floor. Zero or less when nothing is. */
+export const owedForRise = (minutes: number, rates: Rates) =>
+  payForMinutes(minutes, rates.floorCents) -
+  payForMinutes(minutes, rates.hourlyRateCents) -
+  rates.toppedUpCents;
+
 /** What lifts a job's hours to the floor of its date, if that rose after she accepted. */
 export function wageTopUp(job: WorkedJob, createdAt: Date): NewEntry[] {
-  const owedCents = workPay({ ...job, hourlyRateCents: job.floorCents }) - workPay(job);
-  if (owedCents <= job.toppedUpCents) return [];
+  const amountCents = owedForRise(minutesBetween(job.startAt, job.endAt), job);
+  if (amountCents <= 0) return [];
   return [
     {
       ...entryFor(job, createdAt),
       key: `wage:${job.id}:${job.floorCents}`,
       type: 'Adjustment',
-      amountCents: owedCents - job.toppedUpCents,
+      amountCents,
       minWageCentsPerHour: job.floorCents,
     },
   ];

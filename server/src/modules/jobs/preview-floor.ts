@@ -1,28 +1,52 @@
+import { cancelledJobStates } from '@dwj/core/contract/jobs';
 import type { WageFloor } from '@dwj/core/contract/wages';
-import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, lt, not, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { helpers } from '../helpers/tables';
 import { offers } from '../offers/tables';
-import { floorForOffer, floors, floorsWith } from '../wages/floors';
-import { readWorkedJobs, wageTopUp } from './earnings';
-import { inBatches } from './in-batches';
-import { isFinished, listUnderFloor } from './review-floors';
-import { isLiveState, jobs } from './tables';
+import { floorForOffer, floorOn, floors, floorsWith } from '../wages/floors';
+import { owedForRise, toppedUpCents } from './earnings';
+import { jobs } from './tables';
 
-/** What saving this floor would do now, by the rules that would then do it. It changes nothing. */
-export async function previewFloor(db: Database, floor: WageFloor, now: Date) {
-  const under = floorsWith(floor);
-  const topUps = [];
-  for (const batch of inBatches(await listUnderFloor(db, isFinished, under))) {
-    const jobIds = batch.map(({ id }) => id);
-    topUps.push(...(await readWorkedJobs(db, jobIds, under)).flatMap((job) => wageTopUp(job, now)));
-  }
-  const isUnder = (these: SQL) =>
-    sql`${offers.hourlyRateCents} < (select ${floorForOffer(offers.startAt, sql`${now}::timestamptz`)} from ${these})`;
+/** Jobs that are owed the same come as one row, since a late rise can reach a great many. */
+const groupJobsUnder = (db: Database, newFloors: SQL) =>
+  db
+    .select({
+      isFinished: sql<boolean>`${jobs.checkOutAt} is not null`,
+      minutes: sql<number>`date_part('epoch', ${jobs.endAt} - ${jobs.startAt}) / 60`,
+      hourlyRateCents: offers.hourlyRateCents,
+      floorCents: floorOn(jobs.startAt),
+      toppedUpCents,
+      alike: count(),
+    })
+    .from(jobs)
+    .innerJoin(offers, eq(offers.id, jobs.offerId))
+    .innerJoin(helpers, and(eq(helpers.id, jobs.helperId), isNull(helpers.deletedAt)))
+    .crossJoin(newFloors)
+    .where(
+      and(
+        notInArray(jobs.state, [...cancelledJobStates]),
+        lt(offers.hourlyRateCents, floorOn(jobs.startAt))
+      )
+    )
+    .groupBy(sql`1, 2, 3, 4, 5`);
+
+function countNewlyHidden(db: Database, newFloors: SQL, now: Date) {
+  const floor = floorForOffer(offers.startAt, sql`${now}::timestamptz`);
+  const isUnder = (these: SQL) => lt(offers.hourlyRateCents, sql`(select ${floor} from ${these})`);
   const isOpen = and(eq(offers.state, 'Open'), gt(offers.expiresAt, now));
-  return {
-    finishedJobs: topUps.length,
-    topUpCents: topUps.reduce((sum, { amountCents }) => sum + amountCents, 0),
-    liveJobs: (await listUnderFloor(db, sql`${jobs.state} ${isLiveState}`, under)).length,
-    hiddenOffers: await db.$count(offers, and(isOpen, isUnder(under), not(isUnder(floors)))),
-  };
+  return db.$count(offers, and(isOpen, isUnder(newFloors), not(isUnder(floors))));
+}
+
+/** What saving this floor would do now. It changes nothing. */
+export async function previewFloor(db: Database, floor: WageFloor, now: Date) {
+  const newFloors = floorsWith(floor);
+  const effect = { finishedJobs: 0, topUpCents: 0, liveJobs: 0 };
+  for (const { isFinished, minutes, alike, ...rates } of await groupJobsUnder(db, newFloors)) {
+    const owedCents = owedForRise(minutes, rates);
+    if (owedCents <= 0) continue;
+    effect[isFinished ? 'finishedJobs' : 'liveJobs'] += alike;
+    if (isFinished) effect.topUpCents += alike * owedCents;
+  }
+  return { ...effect, hiddenOffers: await countNewlyHidden(db, newFloors, now) };
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { offers } from '../offers/tables';
 import { floorOn, floors } from '../wages/floors';
@@ -7,17 +7,6 @@ import { addEntries } from '../wallet/ledger';
 import { readWorkedJobs, wageTopUp } from './earnings';
 import { inLockedBatches } from './in-batches';
 import { checkedFloors, jobs } from './tables';
-
-export const isFinished = isNotNull(jobs.checkOutAt);
-
-/** Those of the chosen jobs whose rate is below the floor of their date. */
-export const listUnderFloor = (db: Database, which: SQL, under: SQL) =>
-  db
-    .select({ id: jobs.id, helperId: jobs.helperId })
-    .from(jobs)
-    .innerJoin(offers, eq(offers.id, jobs.offerId))
-    .crossJoin(under)
-    .where(and(which, lt(offers.hourlyRateCents, floorOn(jobs.startAt))));
 
 /** A rise that staff enter late still reaches the jobs that were finished in the meantime. */
 export async function reviewNewFloors(db: Database, now: Date) {
@@ -34,7 +23,12 @@ export async function reviewNewFloors(db: Database, now: Date) {
     .where(isNull(checkedFloors.effectiveFrom));
   if (unchecked.length === 0) return;
 
-  const underFloor = await listUnderFloor(db, isFinished, floors);
+  const underFloor = await db
+    .select({ id: jobs.id, helperId: jobs.helperId })
+    .from(jobs)
+    .innerJoin(offers, eq(offers.id, jobs.offerId))
+    .crossJoin(floors)
+    .where(and(isNotNull(jobs.checkOutAt), lt(offers.hourlyRateCents, floorOn(jobs.startAt))));
   await inLockedBatches(db, underFloor, async (tx, jobIds) => {
     const topUps = (await readWorkedJobs(tx, jobIds)).flatMap((job) => wageTopUp(job, now));
     await addEntries(tx, topUps);

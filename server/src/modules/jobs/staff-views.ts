@@ -1,6 +1,7 @@
 import { and, desc, eq, lte, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { found } from '../../refusal';
+import { namedHelper } from '../helpers/queries';
 import { helpers } from '../helpers/tables';
 import { offers } from '../offers/tables';
 import { jobs } from './tables';
@@ -10,7 +11,7 @@ const selectJobs = (db: Database, which?: SQL) =>
     .select({
       job: jobs,
       offer: offers,
-      helper: { id: helpers.id, firstName: helpers.firstName, surname: helpers.surname },
+      helper: namedHelper,
     })
     .from(jobs)
     .innerJoin(offers, eq(offers.id, jobs.offerId))

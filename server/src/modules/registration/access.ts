@@ -4,7 +4,7 @@ import { later } from '../../clock';
 import type { Database } from '../../db/connection';
 import { Refusal } from '../../refusal';
 import { unfinishedRegistrations } from '../agents/tables';
-import { lockHelper } from '../helpers/queries';
+import { lockHelper, namedHelper } from '../helpers/queries';
 import { helpers } from '../helpers/tables';
 
 /** Her code lets the agent in for a day. After that, resuming takes a new one. */
@@ -30,7 +30,7 @@ export const lockAsAgent = (agentId: string, now: Date) => async (tx: Database, 
 
 export async function listOpenRegistrations(db: Database, agentId: string, now: Date) {
   const rows = await db
-    .select({ helper: helpers })
+    .select({ helper: namedHelper })
     .from(unfinishedRegistrations)
     .innerJoin(helpers, eq(helpers.id, unfinishedRegistrations.helperId))
     .where(isOpenTo(agentId, now))
