@@ -1,13 +1,11 @@
-import {
-  localTime,
-  minuteMs,
-  minutesPerDay,
-  toClockTime,
-  toMs,
-  type Instant,
-} from '@dwj/core/rules/local-time';
+import { localTime, minutesPerDay, toClockTime, type Instant } from '@dwj/core/rules/local-time';
 import { formatRand, parseRand } from '@dwj/core/rules/money';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { TFunction } from 'i18next';
+import { serverNow } from '~/services/backend/server-time';
+
+const roundUp = { roundingMethod: 'ceil' } as const;
 
 /** Dates, times and quantities in her language. Every time is South African, wherever the phone is. */
 export function formatters(t: TFunction) {
@@ -18,10 +16,11 @@ export function formatters(t: TFunction) {
   const weekday = (day: number) => nameIn('weekdays', day);
   const weekdayShort = (day: number) => nameIn('weekdaysShort', day);
 
-  /** "Mon 11 Jan" */
+  /** "Mon 11 Jan", with the year unless it is this one. */
   function date(instant: Instant) {
     const local = localTime(instant);
-    return `${weekdayShort(local.weekday)} ${local.day} ${nameIn('monthsShort', local.month)}`;
+    const day = `${weekdayShort(local.weekday)} ${local.day} ${nameIn('monthsShort', local.month)}`;
+    return local.year === localTime(serverNow()).year ? day : `${day} ${local.year}`;
   }
 
   const time = (instant: Instant) => toClockTime(localTime(instant).minuteOfDay);
@@ -40,10 +39,10 @@ export function formatters(t: TFunction) {
   }
 
   /** "45 s", "15 min", "2 h 10 min" or "3 days". Part of a minute counts as a whole one. */
-  function wait(ms: number) {
-    const seconds = Math.max(0, Math.ceil(ms / 1000));
+  function countdown(until: Instant, now: Instant) {
+    const seconds = Math.max(0, differenceInSeconds(until, now, roundUp));
     if (seconds < 60) return t('common.seconds', { seconds });
-    const minutes = Math.ceil(ms / minuteMs);
+    const minutes = differenceInMinutes(until, now, roundUp);
     if (minutes < minutesPerDay) return duration(minutes);
     return t('common.days', { count: Math.floor(minutes / minutesPerDay) });
   }
@@ -61,15 +60,14 @@ export function formatters(t: TFunction) {
     time,
     timeRange,
     duration,
-    wait,
+    countdown,
     rand: formatRand,
     spokenRand,
     /** "Mon 11 Jan, 08:00" */
     dateTime: (instant: Instant) => `${date(instant)}, ${time(instant)}`,
     /** "Mon 11 Jan, 08:00–12:00" */
     dateAndHours: (from: Instant, to: Instant) => `${date(from)}, ${timeRange(from, to)}`,
-    /** "2 h 10 min", for a sentence such as "… left". */
-    countdown: (until: Instant, now: Instant) => wait(toMs(until) - toMs(now)),
+    wait: (ms: number) => countdown(ms, 0),
     /** "about 3 km" */
     distance: (km: number) => (km < 1 ? t('common.underOneKm') : t('common.aboutKm', { km })),
   };
