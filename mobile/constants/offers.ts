@@ -1,5 +1,2 @@
-/** With this little time left to answer, the countdown changes colour. */
-export const hurryMinutes = 15;
-
 /** A list of up to this many offers is short enough to be followed by what she is missing. */
 export const shortListLength = 5;

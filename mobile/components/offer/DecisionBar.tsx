@@ -1,13 +1,12 @@
 import type { Offer } from '@dwj/core/contract/offers';
-import { minutesBetween } from '@dwj/core/rules/local-time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Note } from '~/components/ui/Banner';
 import { ButtonPair } from '~/components/ui/ButtonPair';
-import { hurryMinutes } from '~/constants/offers';
 import { useConnection } from '~/hooks/useConnection';
 import { useFormat } from '~/hooks/useFormat';
 import { useNow } from '~/hooks/useNow';
+import { mustHurry } from '~/utils/hurry';
 
 type DecisionBarProps = {
   offer: Offer;
@@ -29,7 +28,7 @@ export function DecisionBar({ offer, disabled, accepting, declining, ...on }: De
       <View className="items-center gap-1">
         <Note
           icon="timer-sand"
-          tone={minutesBetween(now, offer.expiresAt) <= hurryMinutes ? 'accent' : 'muted'}
+          tone={mustHurry(offer.expiresAt, now) ? 'accent' : 'muted'}
           message={t('offer.timeLeft', { wait: format.countdown(offer.expiresAt, now) })}
         />
         {!online && (

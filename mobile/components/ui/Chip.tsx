@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { toneTint, type Tone } from '~/constants/tokens';
 import { Icon, type IconName } from './Icon';
+import { Pulsing } from './Motion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -43,15 +44,16 @@ export function Chip({ label, onPress, selected = false, role = 'button', ...pro
   );
 }
 
-type TagProps = { label: string; icon?: IconName; tone?: Tone };
+type TagProps = { label: string; icon?: IconName; tone?: Tone; pulsing?: boolean };
 
 /** A small pill that only informs. */
-export function Tag({ label, icon, tone = 'ink' }: TagProps) {
+export function Tag({ label, icon, tone = 'ink', pulsing }: TagProps) {
+  const sign = icon && <Icon name={icon} size={16} tone={tone} />;
   return (
     <View
       className="max-w-full flex-row items-center gap-1 self-start rounded-button px-2 py-0.5"
       style={{ backgroundColor: toneTint[tone] }}>
-      {icon && <Icon name={icon} size={16} tone={tone} />}
+      {pulsing ? <Pulsing>{sign}</Pulsing> : sign}
       <Text variant="small" tone={tone} className="shrink">
         {label}
       </Text>

@@ -5,7 +5,7 @@ import Animated, { FadeIn, LinearTransition, useReducedMotion } from 'react-nati
 export type GlidingListProps<Item> = Omit<FlatListProps<Item>, 'CellRendererComponent'> & {
   ref?: Ref<FlatList<Item>>;
 };
-export type MotionProps = { active: boolean; children: ReactNode };
+export type FadingInProps = { active: boolean; children: ReactNode };
 
 const glide = LinearTransition.duration(250);
 const fadeIn = FadeIn.duration(400);
@@ -20,11 +20,11 @@ export function GlidingList<Item>(props: GlidingListProps<Item>) {
   return <Animated.FlatList itemLayoutAnimation={glide} {...props} />;
 }
 
-export function FadingIn({ active, children }: MotionProps) {
+export function FadingIn({ active, children }: FadingInProps) {
   return <Animated.View entering={active ? fadeIn : undefined}>{children}</Animated.View>;
 }
 
-export function Pulsing({ active, children }: MotionProps) {
+export function Pulsing({ children }: { children: ReactNode }) {
   const reducedMotion = useReducedMotion();
-  return <Animated.View style={active && !reducedMotion && pulse}>{children}</Animated.View>;
+  return <Animated.View style={!reducedMotion && pulse}>{children}</Animated.View>;
 }

@@ -1,7 +1,7 @@
 // A browser animates by itself, which keeps reanimated out of the download.
-import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import type { GlidingListProps, MotionProps } from './Motion';
+import type { GlidingListProps, FadingInProps } from './Motion';
 
 export function GlidingList<Item>(props: GlidingListProps<Item>) {
   return <FlatList {...props} />;
@@ -9,7 +9,7 @@ export function GlidingList<Item>(props: GlidingListProps<Item>) {
 
 const fadeIn = (element: HTMLElement | null) => void element?.animate({ opacity: [0, 1] }, 400);
 
-export function FadingIn({ active, children }: MotionProps) {
+export function FadingIn({ active, children }: FadingInProps) {
   return (
     <div ref={active ? fadeIn : undefined} className="relative flex flex-col">
       {children}
@@ -17,6 +17,6 @@ export function FadingIn({ active, children }: MotionProps) {
   );
 }
 
-export function Pulsing({ active, children }: MotionProps) {
-  return <View className={clsx(active && 'motion-safe:animate-pulse')}>{children}</View>;
+export function Pulsing({ children }: { children: ReactNode }) {
+  return <View className="motion-safe:animate-pulse">{children}</View>;
 }
