@@ -22,6 +22,8 @@ export type ActionButtonProps = {
   /** Shows a spinner and ignores further taps. */
   busy?: boolean;
   disabled?: boolean;
+  /** Ignores taps without looking any different. */
+  held?: boolean;
   /** What a screen reader says, when the label alone would be unclear. */
   spokenLabel?: string;
   className?: string;
@@ -35,7 +37,7 @@ export function ActionButton(props: ActionButtonProps) {
     <Touchable
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || props.held}
       onPress={() => onPress()}
       className={clsx(
         'max-w-full flex-row items-center justify-center gap-2 rounded-button py-2',

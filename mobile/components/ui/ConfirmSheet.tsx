@@ -1,3 +1,4 @@
+import { useEffect, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonPair } from './ButtonPair';
 import { Sheet, type SheetProps } from './Sheet';
@@ -15,6 +16,18 @@ type ConfirmSheetProps = SheetProps & {
   disabled?: boolean;
 };
 
+const doubleTapMs = 400;
+
+/** "Yes" appears where she has just tapped, so the second half of a double tap must not count. */
+function Answers({ lesser, main }: ComponentProps<typeof ButtonPair>) {
+  const [held, setHeld] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setHeld(false), doubleTapMs);
+    return () => clearTimeout(timer);
+  }, []);
+  return <ButtonPair lesser={lesser} main={{ ...main, held }} />;
+}
+
 export function ConfirmSheet(props: ConfirmSheetProps) {
   const { open, title, onClose, message, children, error, busy, disabled } = props;
   const { t } = useTranslation();
@@ -23,7 +36,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
       {message && <Text>{message}</Text>}
       {children}
       <FieldError message={error} />
-      <ButtonPair
+      <Answers
         lesser={{ label: t('common.back'), onPress: onClose, disabled: busy }}
         main={{
           label: props.confirmLabel,
