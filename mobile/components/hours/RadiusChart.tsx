@@ -10,8 +10,8 @@ const shortest = { none: 2, some: 6 };
 type RadiusChartProps = { offersWithinKm?: readonly number[]; radiusKm: number };
 
 /** A bar for each stop of the slider under it. The count beside it says the same in words. */
-export function RadiusChart({ offersWithinKm = [], radiusKm }: RadiusChartProps) {
-  const most = offersWithinKm[maxRadiusKm] ?? 0;
+export function RadiusChart({ offersWithinKm, radiusKm }: RadiusChartProps) {
+  const most = offersWithinKm?.[maxRadiusKm] ?? 0;
   const heightOf = (count = 0) =>
     count === 0 ? shortest.none : shortest.some + ((tallest - shortest.some) * count) / most;
   return (
@@ -21,13 +21,14 @@ export function RadiusChart({ offersWithinKm = [], radiusKm }: RadiusChartProps)
       pointerEvents="none"
       className="-mb-3 flex-row items-end gap-px px-3"
       style={{ height: tallest }}>
-      {radii.map((km) => (
-        <View
-          key={km}
-          className={clsx('flex-1 rounded-t-sm', km <= radiusKm ? 'bg-accent' : 'bg-outline/40')}
-          style={{ height: heightOf(offersWithinKm[km]) }}
-        />
-      ))}
+      {offersWithinKm &&
+        radii.map((km) => (
+          <View
+            key={km}
+            className={clsx('flex-1 rounded-t-sm', km <= radiusKm ? 'bg-accent' : 'bg-outline/40')}
+            style={{ height: heightOf(offersWithinKm[km]) }}
+          />
+        ))}
     </View>
   );
 }

@@ -16,9 +16,9 @@ import { useCancelJob } from '~/hooks/useJobActions';
 import { useStrikes } from '~/hooks/useJobs';
 import { failedWith } from '~/utils/request-failure';
 
-type CancelJobProps = { job: Job; now: number; onSupport: () => void };
+type CancelJobProps = { job: Job; now: number; stale: boolean; onSupport: () => void };
 
-export function CancelJob({ job, now, onSupport }: CancelJobProps) {
+export function CancelJob({ job, now, stale, onSupport }: CancelJobProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const cancel = useCancelJob(job.id);
@@ -33,6 +33,7 @@ export function CancelJob({ job, now, onSupport }: CancelJobProps) {
       <ActionButton
         variant="danger"
         label={t('jobs.cancel.button')}
+        disabled={stale}
         onPress={() => {
           cancel.reset();
           setAsking(true);

@@ -20,7 +20,7 @@ export function JobTabs({ selected, onSelect }: JobTabsProps) {
           aria-selected={tab === selected}
           onPress={() => onSelect(tab)}
           className={clsx(
-            'grow items-center justify-center border-b-2 px-2',
+            'min-w-[50%] grow items-center justify-center border-b-2 px-2',
             tab === selected ? 'border-accent' : 'border-line'
           )}>
           <Text variant="strong" tone={tab === selected ? 'accent' : 'muted'}>

@@ -25,7 +25,8 @@ export function QueryState<Data>({ query, children, isEmpty, empty }: QueryState
   const { stale, savedAt } = useFreshness(query);
   const retry = { label: t('common.retry'), onPress: () => void query.refetch() };
   const icon = online ? 'alert-circle-outline' : 'cloud-off-outline';
-  const title = t(online ? 'common.couldNotLoad' : 'common.offline');
+  const failed = query.data === undefined ? 'common.couldNotLoad' : 'common.couldNotUpdate';
+  const title = t(online ? failed : 'common.offline');
 
   if (query.data === undefined) {
     if (!stale) return <Skeleton />;

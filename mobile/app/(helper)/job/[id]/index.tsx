@@ -52,7 +52,9 @@ export default function JobRoute() {
                 onPress: () => router.navigate({ pathname: '/report/new', params: { jobId: id } }),
               }}
             />
-            {stage === 'Scheduled' && <CancelJob job={job} now={now} onSupport={openSupport} />}
+            {stage === 'Scheduled' && (
+              <CancelJob job={job} now={now} stale={stale} onSupport={openSupport} />
+            )}
           </>
         )}
       </QueryState>
