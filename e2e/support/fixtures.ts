@@ -1,22 +1,14 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { fileURLToPath } from 'node:url';
+import { signInAs } from './sign-in-as';
 import { startStandIn } from './start-stand-in';
 import { worldAt, type TestHelper, type World } from './world';
 
-export { expect };
+export { expect, signInAs };
 export { expectAccessible, expectNothingClipped, useLargeText } from './access';
 export { home, january, kmFromHome, newPhone, startOfTest } from './world';
 
 const projectRoot = fileURLToPath(new URL('../..', import.meta.url));
-
-/** Puts her tokens on the phone once, so that a later sign-out holds across reloads. */
-export async function signInAs(page: Page, { credentials }: Pick<TestHelper, 'credentials'>) {
-  await page.addInitScript((value) => {
-    if (!location.protocol.startsWith('http') || localStorage.getItem('seeded')) return;
-    localStorage.setItem('seeded', 'yes');
-    localStorage.setItem('credentials', value);
-  }, JSON.stringify(credentials));
-}
 
 type Fixtures = {
   /** `test.use({ ownServer: true })` is for what a clock set back cannot undo, such as a payout run. */
