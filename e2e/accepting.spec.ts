@@ -74,6 +74,23 @@ test('acceptance check 11: Offline accept', async ({ page, context, world, helpe
   expect((await helper.call('GET', '/jobs')).jobs).toEqual([]);
 });
 
+test('a double tap on Accept does not answer the question that opens under her finger', async ({
+  page,
+  world,
+  helper,
+}) => {
+  const { id } = await world.postOffer();
+  const { accept, confirm } = offerPage(page);
+  await page.clock.install();
+  await page.goto(`/offer/${id}`);
+  await expect(accept).toBeEnabled();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await accept.dblclick();
+  await page.clock.resume();
+  await expect(confirm).toBeEnabled();
+  expect((await helper.call('GET', '/jobs')).jobs).toEqual([]);
+});
+
 test('a double tap whose answer is dropped is one accept, and she gets the job', async ({
   page,
   world,
@@ -88,6 +105,7 @@ test('a double tap whose answer is dropped is one accept, and she gets the job',
   });
   await page.goto(`/offer/${id}`);
   await accept.click();
+  await expect(confirm).toBeEnabled();
   const toldSheLost = await watchFor(page, gone);
 
   await confirm.evaluate((target: HTMLElement) => [target.click(), target.click()]);
@@ -143,7 +161,7 @@ test('an accept that never arrived is not sent again until she taps again', asyn
   await expect(page).toHaveURL(/\/job\//);
 });
 
-test('a declined offer can be brought back, and a withdrawn one closes as she looks', async ({
+test('a declined offer comes back at once or after a restart, and a withdrawn one closes', async ({
   page,
   world,
   helper,
@@ -164,13 +182,25 @@ test('a declined offer can be brought back, and a withdrawn one closes as she lo
   await expect(pay).toBeVisible();
   expect(await listed()).toBe(1);
 
+  await button('Decline').click();
+  await page.getByRole('radio', { name: 'Decline without a reason' }).click();
+  await expect(text('You declined this offer')).toBeVisible();
+  await page.goto('/');
+  await button(/^Offers you declined/).click();
+  await expect(page.getByTestId('declined')).toContainText('R 160,00');
+  await expectAccessible(page);
+  await button('Bring back: Rosebank').click();
+  await expect(pay).toBeVisible();
+  expect(await listed()).toBe(1);
+
   await world.withdraw(id);
   await expect(text(gone)).toBeVisible();
   await button('Back to offers').click();
   await expect(text('No offers right now')).toBeVisible();
+  await expect(button(/^Offers you declined/)).toBeHidden();
 });
 
-test('weeks later, with no answer from the server, her saved offers and address still show', async ({
+test('a returning helper sees her saved offers and address before any answer, weeks later too', async ({
   page,
   world,
   helper,
@@ -194,7 +224,9 @@ test('weeks later, with no answer from the server, her saved offers and address 
   await page.clock.fastForward(21 * 24 * 3_600_000);
   await page.route('**/api/**', () => {});
   await page.goto('/');
+  // No call has answered, and none has timed out either.
   await expect(button(/Melrose/)).toBeVisible();
+  await expect(text('Could not update')).toBeHidden();
   await page.goto(`/job/${job.id}`);
   await expect(text(address)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { pastJobsPerPage } from '@dwj/core/contract/jobs';
 import type { Page } from '@playwright/test';
 import { openDesk } from './support/desk';
 import {
@@ -102,6 +103,64 @@ test('the address can be read days later, after a restart with no server', async
   await expect(page.getByTestId('stale').filter({ visible: true })).toContainText(offer.address);
   await expect(shown(page, /Ask Naledi to confirm/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Check in' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Cancel this job' })).toBeDisabled();
   await useLargeText(page);
   await expectNothingClipped(page);
+});
+
+test('her jobs and wallet load, fail, and recover when she tries again', async ({
+  page,
+  helper: _,
+}) => {
+  let fail = () => {};
+  const looked = new Promise<void>((resolve) => (fail = resolve));
+  const refusal = { status: 403, json: { code: 'not_allowed', message: '' } };
+  await page.route(/api\/(jobs|wallet)/, (route) => looked.then(() => route.fulfill(refusal)));
+  await page.routeWebSocket('**/api/live', () => {});
+  await page.goto('/jobs');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  fail();
+  await expect(shown(page, 'Could not load this')).toBeVisible();
+  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await tap(page, 'Try again');
+  await expect(shown(page, 'No earnings yet')).toBeVisible();
+});
+
+test('"Show older" reaches her first job and its pay, dated with last year', async ({
+  page,
+  world,
+  helper,
+}) => {
+  const newYearsEve = (quarter: number) =>
+    new Date(Date.parse('2026-12-31T06:00+02:00') + quarter * 900_000).toISOString();
+  await world.setClock(newYearsEve(-1));
+  const jobs = [];
+  for (let n = 0; n <= pastJobsPerPage; n += 1) {
+    const times = { startAt: newYearsEve(n), endAt: newYearsEve(n + 1) };
+    const offer = await world.postOffer({ suburb: `Suburb ${n}`, ...times });
+    jobs.push(await helper.call('POST', `/offers/${offer.id}/accept`));
+  }
+  await world.setClock(january(1, '08:00'));
+  for (const { id } of jobs) {
+    await world.household('POST', `/jobs/${id}/confirm-check-in`);
+    await helper.call('POST', `/jobs/${id}/check-out`);
+  }
+
+  await page.goto('/jobs');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await expect(page.getByTestId('job').first()).toContainText('Suburb 30');
+  await page.route('**/api/jobs?cursor=*', (route) => route.fulfill({ status: 404 }), { times: 1 });
+  await tap(page, 'Show older');
+  await expect(shown(page, /We could not connect/)).toBeVisible();
+  await tap(page, 'Show older');
+  await expect(page.getByTestId('job').last()).toContainText(/Suburb 0.*Thu 31 Dec 2026, 06:00/);
+  await expect(shown(page, 'Show older')).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await tap(page, 'Show older');
+  await expect(page.getByTestId('transaction')).toHaveCount(31);
 });

@@ -2,15 +2,19 @@ import { offerEndpoints } from '@dwj/core/contract/offers';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { callEndpoint } from '~/services/backend/client';
+import { declinedKey } from './useDeclinedOffers';
 import { isOfferGone, markOfferGone, offerQuery } from './useOffer';
 import { dropFromOffers } from './useOffers';
 import { useWrite } from './useWrite';
 
-export function useDeclining(id: string) {
+export function useDeclining(id: string, onUndone?: () => void) {
   const queryClient = useQueryClient();
   const [declined, setDeclined] = useState(false);
 
+  const readDeclined = () => void queryClient.invalidateQueries({ queryKey: declinedKey });
+
   function noteIfGone(error: Error) {
+    readDeclined();
     if (!isOfferGone(error)) return;
     markOfferGone(queryClient, id);
     setDeclined(false);
@@ -22,6 +26,7 @@ export function useDeclining(id: string) {
     onSuccess() {
       dropFromOffers(queryClient, id);
       setDeclined(true);
+      readDeclined();
     },
     onError: noteIfGone,
   });
@@ -32,6 +37,8 @@ export function useDeclining(id: string) {
       queryClient.setQueryData(offerQuery(id).queryKey, offer);
       setDeclined(false);
       void queryClient.invalidateQueries({ queryKey: ['offers'] });
+      readDeclined();
+      onUndone?.();
     },
     onError: noteIfGone,
   });

@@ -5,7 +5,6 @@ import {
   infiniteQueryOptions,
   useInfiniteQuery,
   useQueryClient,
-  type InfiniteData,
   type QueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -22,16 +21,20 @@ export const offersQuery = infiniteQueryOptions({
 });
 
 /** The second check: whatever a server sends, an unlawful offer is never shown. */
-export const soundOffersIn = ({ pages }: Pick<InfiniteData<OfferPage>, 'pages'>) =>
+export const soundOffersIn = ({ pages }: { pages: { offers: Offer[] }[] }) =>
   pages.flatMap((page) => page.offers).filter(isSoundOffer);
 
-/** Her open offers. One leaves the moment that it expires, with or without a signal. */
+/** An offer leaves the moment that it expires, with or without a signal. */
+export function useUnexpired(offers: Offer[] | undefined) {
+  const now = useNowAt(offers?.map(({ expiresAt }) => expiresAt) ?? []);
+  return useMemo(() => offers?.filter((offer) => toMs(offer.expiresAt) > now), [offers, now]);
+}
+
 export function useOffers() {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({ ...offersQuery, select: soundOffersIn });
-  const { data: loaded, hasNextPage, isFetching, isFetchNextPageError } = query;
-  const now = useNowAt(loaded?.map(({ expiresAt }) => expiresAt) ?? []);
-  const data = useMemo(() => loaded?.filter((offer) => toMs(offer.expiresAt) > now), [loaded, now]);
+  const { hasNextPage, isFetching, isFetchNextPageError } = query;
+  const data = useUnexpired(query.data);
 
   return {
     data,

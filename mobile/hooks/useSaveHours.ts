@@ -1,6 +1,7 @@
 import { meEndpoints, type Hours } from '@dwj/core/contract/me';
 import { useQueryClient } from '@tanstack/react-query';
 import { callEndpoint } from '~/services/backend/client';
+import { declinedKey } from './useDeclinedOffers';
 import { meQuery } from './useMe';
 import { hintsKey } from './useOfferHints';
 import { offersQuery } from './useOffers';
@@ -13,8 +14,9 @@ export function useSaveHours(onSaved: () => void) {
     onSuccess(me) {
       queryClient.setQueryData(meQuery.queryKey, me);
       // Reset, so that she never returns to the list that her old hours gave.
-      void queryClient.resetQueries({ queryKey: offersQuery.queryKey });
-      void queryClient.resetQueries({ queryKey: hintsKey });
+      for (const queryKey of [offersQuery.queryKey, hintsKey, declinedKey]) {
+        void queryClient.resetQueries({ queryKey });
+      }
       onSaved();
     },
     quiet: true,

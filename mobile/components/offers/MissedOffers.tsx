@@ -1,6 +1,5 @@
 import type { Hints } from '@dwj/core/contract/offers';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '~/hooks/useFormat';
 import { longerDayParams, widerRadiusParams, type HintParams } from '~/utils/week-edits';
 import { MenuRow } from '../ui/MenuRow';
@@ -18,7 +17,7 @@ export function MissedOffers({ hints, wording, onChoose }: MissedOffersProps) {
   const format = useFormat();
   const { widerRadius, longerDay } = hints;
   return (
-    <View className="gap-3">
+    <>
       {widerRadius && (
         <MenuRow
           filled={wording === 'only'}
@@ -43,6 +42,6 @@ export function MissedOffers({ hints, wording, onChoose }: MissedOffersProps) {
           onPress={() => onChoose(longerDayParams(longerDay))}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -29,6 +29,8 @@ type OfferListProps = {
   header: ReactNode;
   empty: ReactNode;
   /** Follows the last offer. */
+  missed: ReactNode;
+  /** Ends the page, whether or not there are offers. */
   footer: ReactNode;
   onOpen: (offerId: string) => void;
   onRefresh: () => Promise<unknown>;
@@ -107,7 +109,16 @@ export function OfferList({
               </View>
             </HeldHeight>
           }
-          ListFooterComponent={<>{offers.hasMore ? more : rows.length > 0 && parts.footer}</>}
+          ListFooterComponent={
+            offers.hasMore ? (
+              <>{more}</>
+            ) : (
+              <View className="gap-3">
+                {rows.length > 0 && parts.missed}
+                {offers.data && parts.footer}
+              </View>
+            )
+          }
           contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 12 }}
           refreshControl={refreshControl}
           initialNumToRender={6}

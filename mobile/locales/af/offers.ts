@@ -25,6 +25,12 @@ export default {
     paused: 'Aanbiedinge kom terug wanneer die pouse verby is.',
   },
   changeHours: 'Verander ure en afstand',
+  declined: {
+    title: 'Aanbiedinge wat jy afgewys het',
+    hint: 'Jy kan een terugbring solank dit oop is.',
+    bringBack: 'Bring terug',
+    none: 'Geen afgewysde aanbiedinge is oop nie',
+  },
   noHours: {
     title: 'Wanneer kan jy werk?',
     message: 'Jy kry net aanbiedinge wat by jou dae en ure pas.',

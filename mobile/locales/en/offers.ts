@@ -22,6 +22,12 @@ export default {
     paused: 'Offers come back when the pause ends.',
   },
   changeHours: 'Change hours and distance',
+  declined: {
+    title: 'Offers you declined',
+    hint: 'You can bring one back while it is open.',
+    bringBack: 'Bring back',
+    none: 'No declined offers are open',
+  },
   noHours: {
     title: 'When can you work?',
     message: 'You only get offers that fit your days and hours.',

@@ -21,6 +21,12 @@ export default {
     paused: 'Amathuba aya kubuya xa ukunqunyanyiswa kuphela.',
   },
   changeHours: 'Tshintsha iiyure nomgama',
+  declined: {
+    title: 'Amathuba owalileyo',
+    hint: 'Ungalibuyisela ithuba xa lisavuliwe.',
+    bringBack: 'Buyisela',
+    none: 'Akukho mathuba owalileyo asavuliweyo',
+  },
   noHours: {
     title: 'Ungasebenza nini?',
     message: 'Ufumana kuphela amathuba ahambelana neentsuku neeyure zakho.',

@@ -25,6 +25,12 @@ export default {
     paused: 'Amathuba azobuya uma ukumiswa kuphela.',
   },
   changeHours: 'Shintsha amahora nebanga',
+  declined: {
+    title: 'Amathuba owenqabile',
+    hint: 'Ungalibuyisa ithuba uma lisavuliwe.',
+    bringBack: 'Buyisa',
+    none: 'Awekho amathuba owenqabile asavuliwe',
+  },
   noHours: {
     title: 'Ungasebenza nini?',
     message: 'Uthola kuphela amathuba ahambisana nezinsuku namahora akho.',

@@ -5,6 +5,7 @@ import {
   PauseBanner,
   VerificationBanner,
 } from '~/components/offers/AccessBanners';
+import { DeclinedLink } from '~/components/offers/DeclinedLink';
 import { MissedOffers } from '~/components/offers/MissedOffers';
 import { NoOffers } from '~/components/offers/NoOffers';
 import { OfferList } from '~/components/offers/OfferList';
@@ -71,7 +72,8 @@ export default function OffersRoute() {
         fareTo={fareTo}
         header={header}
         empty={<NoOffers lock={lock} hasHours={hasHours} hints={hints} onChangeHours={openHours} />}
-        footer={hints && <MissedOffers hints={hints} wording="more" onChoose={openHours} />}
+        missed={hints && <MissedOffers hints={hints} wording="more" onChoose={openHours} />}
+        footer={!lock && !stale && <DeclinedLink onOpen={() => router.navigate('/declined')} />}
         onOpen={openOffer}
         onRefresh={() =>
           Promise.all([offers.refetch(), readMe(), wantsHints && hintsQuery.refetch()])
