@@ -22,7 +22,7 @@ import { createSweeper } from './sweeps';
 const maxBodyBytes = 32 * 1024;
 const maxSocketFrameBytes = 16 * 1024;
 
-export interface AppParts extends Omit<Services, 'db' | 'events'> {
+interface AppParts extends Omit<Services, 'db' | 'events'> {
   connection: Connection;
   fastify?: FastifyServerOptions;
   /** Adds hooks that must see every request, refused ones too. */

@@ -15,6 +15,5 @@ export function createHoldableClock() {
     },
   };
 }
-export type HoldableClock = ReturnType<typeof createHoldableClock>;
 
 export const later = (instant: Date, ms: number) => new Date(instant.getTime() + ms);

@@ -20,7 +20,7 @@ export const alertKinds = [
 export type AlertKind = (typeof alertKinds)[number];
 
 /** It holds no address and no one's words, since it may show on a locked, shared phone. */
-export const alert = z.object({
+const alert = z.object({
   id,
   kind: z.enum(alertKinds),
   /** The job, payout, adjustment, thread or report that it is about, or else her own id. */

@@ -4,7 +4,6 @@ import { oneTimeCode, personName, text } from './fields';
 import { codeSent } from './sign-in';
 
 export const accountTypes = ['Savings', 'Cheque'] as const;
-export type AccountType = (typeof accountTypes)[number];
 
 // Text, never a number, so that leading zeros are kept.
 const digits = (pattern: RegExp, error: string) =>

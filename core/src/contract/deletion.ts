@@ -3,7 +3,7 @@ import { endpoint } from './endpoint';
 import { done } from './fields';
 
 /** She can delete her account when all three are zero. */
-export const deletionBlocks = z.object({
+const deletionBlocks = z.object({
   liveJobs: z.int(),
   disputedJobs: z.int(),
   unpaidCents: z.int(),

@@ -5,7 +5,7 @@ import { offerStates } from './household-offers';
 import { job } from './jobs';
 
 /** All that a household learns of a helper is her first name and the distance when she accepted. */
-export const householdJob = job
+const householdJob = job
   .pick({
     id: true,
     offerId: true,

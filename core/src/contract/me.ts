@@ -16,7 +16,6 @@ export const skills = [
 export const verificationStates = ['None', 'Pending', 'Approved', 'Rejected'] as const;
 
 export type Language = (typeof languages)[number];
-export type Skill = (typeof skills)[number];
 export type VerificationState = (typeof verificationStates)[number];
 
 export const radiusKm = z.int().min(minRadiusKm).max(maxRadiusKm);

@@ -12,7 +12,7 @@ export const messagesPerPage = 100;
 export const senders = ['helper', 'household', 'support'] as const;
 export type Sender = (typeof senders)[number];
 
-export const message = z.object({
+const message = z.object({
   /** Counts 1, 2, 3 within its thread with no gaps, so a reader can tell what she has missed. */
   seq: z.int(),
   clientId: z.string(),
@@ -27,7 +27,7 @@ export type Message = z.output<typeof message>;
 
 export const messageText = text(1, maxMessageLength);
 
-export const newMessage = z
+const newMessage = z
   .object({
     clientId,
     text: text(0, maxMessageLength).nullish(),
@@ -52,7 +52,7 @@ export const typedSeq = z.coerce
 export const messageRange = z.object({ after: typedSeq.optional(), before: typedSeq.optional() });
 export type MessageRange = z.output<typeof messageRange>;
 
-export const messagePage = z.object({
+const messagePage = z.object({
   /** Oldest first. */
   messages: z.array(message),
   /** The newest in the whole thread, which may lie beyond this page. */

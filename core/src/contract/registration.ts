@@ -7,7 +7,7 @@ import { codeSent } from './sign-in';
 import { idCheck, idSubmission } from './verification';
 
 /** An account that an agent is still filling in. Its id is the helper's. */
-export const registration = z.object({ helper: me, idCheck, bank: bankAccount.nullable() });
+const registration = z.object({ helper: me, idCheck, bank: bankAccount.nullable() });
 export type Registration = z.output<typeof registration>;
 
 const step = { audience: 'agent', params: idParams, answer: registration } as const;

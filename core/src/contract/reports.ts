@@ -5,7 +5,6 @@ import { clientId, uploadedPhoto } from './sending';
 
 export const reportCategories = ['safety', 'pay', 'no-show', 'harassment', 'other'] as const;
 export const reportStatuses = ['Open', 'InReview', 'Resolved'] as const;
-export type ReportCategory = (typeof reportCategories)[number];
 export type ReportStatus = (typeof reportStatuses)[number];
 
 export const minReportLength = 10;
@@ -22,7 +21,7 @@ export const newReport = z.object({
 });
 export type NewReport = z.output<typeof newReport>;
 
-export const report = z.object({
+const report = z.object({
   id,
   jobId: id.nullable(),
   category: z.enum(reportCategories),

@@ -17,4 +17,3 @@ export const terms = z.object({
   totalCents: z.int(),
   tasks: z.array(z.string()),
 });
-export type Terms = z.output<typeof terms>;

@@ -7,9 +7,8 @@ export const transactionsPerPage = 30;
 
 export const entryTypes = ['Earning', 'Adjustment'] as const;
 export const payoutStatuses = ['Pending', 'Paid', 'Failed'] as const;
-export type PayoutStatus = (typeof payoutStatuses)[number];
 
-export const transaction = z.object({
+const transaction = z.object({
   id,
   type: z.enum([...entryTypes, 'Payout']),
   /** Negative only for an Adjustment that takes money off. */

@@ -12,7 +12,7 @@ export const earliestStart = '05:00';
 export const latestEnd = '21:00';
 export const maxBlocksPerDay = 2;
 
-export type BlockProblem = 'outside_hours' | 'ends_before_start' | 'overlap' | 'too_many_blocks';
+type BlockProblem = 'outside_hours' | 'ends_before_start' | 'overlap' | 'too_many_blocks';
 
 export const sortBlocks = (blocks: readonly Block[]) =>
   [...blocks].sort((a, b) => a.weekday - b.weekday || a.start.localeCompare(b.start));

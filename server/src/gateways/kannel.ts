@@ -1,6 +1,6 @@
 import type { SmsGateway } from './sms';
 
-export interface KannelSettings {
+interface KannelSettings {
   /** The sendsms address of Kannel's smsbox. */
   url: string;
   username: string;

@@ -7,7 +7,7 @@ import { Layout } from '../ui/layout';
 import { cookieSettings, formOwner, noticeCookie } from './cookies';
 import type { Failure } from './failure';
 
-export interface Shown {
+interface Shown {
   title: string;
   content: ComponentChildren;
   failure?: Failure;

@@ -1,7 +1,7 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 
 /** scrypt's N. With r = 8 and p = 5, a guess takes 16 MB and five passes over it. */
-export const passwordCost = 2 ** 14;
+const passwordCost = 2 ** 14;
 
 const stretch = (password: string, salt: string, cost: number) =>
   new Promise<Buffer>((resolve, reject) => {

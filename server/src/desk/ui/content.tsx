@@ -19,7 +19,7 @@ export const formatDay = (at: Instant) => dayNames.format(new Date(at)).replace(
 export const formatTime = (at: Instant) => toClockTime(localTime(at).minuteOfDay);
 export const formatWhen = (at: Instant) => `${formatDay(at)}, ${formatTime(at)}`;
 
-export interface Named {
+interface Named {
   id: string;
   firstName: string;
   surname: string;

@@ -14,7 +14,7 @@ import { readClosing, type Thread } from './thread';
 export type MessageRow = typeof messages.$inferSelect;
 
 /** Each kind of reader fetches photos from a route of its own. */
-export type PhotoAddress = (photoId: string) => string;
+type PhotoAddress = (photoId: string) => string;
 
 export const toMessage = (row: MessageRow, addressOf: PhotoAddress = photoUrl): Message => ({
   seq: row.seq,

@@ -10,7 +10,7 @@ import { addEntries, keepRunOut, readPayFor } from '../wallet/ledger';
 import { ledgerEntries } from '../wallet/tables';
 import { entryFor, readWorkedJobs, type WorkedJob } from './earnings';
 
-export interface Adjustment {
+interface Adjustment {
   /** Names this one adjustment, so that sending it twice adds it once. */
   key: string;
   helperId: string;

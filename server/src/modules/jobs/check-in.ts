@@ -1,5 +1,6 @@
 import {
   checkInOpensAt,
+  checkInRadiusM,
   checkInWindow,
   isFixGoodEnough,
   metresTooFar,
@@ -35,7 +36,7 @@ export function checkIn(db: Database, helperId: string, jobId: string, fix: Fix,
       .then(found);
     const distanceM = metresTooFar(fix, house);
     if (distanceM !== null) {
-      const message = `You are ${distanceM} m from the house. Check in within 200 m.`;
+      const message = `You are ${distanceM} m from the house. Check in within ${checkInRadiusM} m.`;
       throw new Refusal('check_in_too_far', { distanceM }, message);
     }
     await moveJobs(tx, 'checkIn', eq(jobs.id, jobId), { checkInAt: now });

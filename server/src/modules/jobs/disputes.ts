@@ -33,7 +33,7 @@ export function disputeJob(db: Database, party: Party, jobId: string, reason: st
   });
 }
 
-export interface Reduction {
+interface Reduction {
   cents: number;
   reason: string;
 }

@@ -23,7 +23,7 @@ const moves = {
   resolve: { from: 'Disputed', to: 'Completed' },
 } as const satisfies Record<string, { from: JobState; to: JobState }>;
 
-export type Move = keyof typeof moves;
+type Move = keyof typeof moves;
 
 /** Refuses a move that the table does not allow from this state, saying what is in the way. */
 export function checkMove(move: Move, state: JobState) {

@@ -39,7 +39,7 @@ const toJobs = (rows: Awaited<ReturnType<typeof selectJobs>>): Job[] =>
     address: isCancelled(job.state) ? null : address,
   }));
 
-export const readJobs = (db: Database, helperId: string, which?: SQL) =>
+const readJobs = (db: Database, helperId: string, which?: SQL) =>
   selectJobs(db, helperId, which).orderBy(jobs.startAt, jobs.id).then(toJobs);
 
 export const readJob = (db: Database, helperId: string, jobId: string) =>

@@ -7,7 +7,7 @@ import { decryptAccountNumber } from '../bank/account-number';
 import { lockWholeLedger } from './ledger';
 import { payoutBatches, payouts } from './tables';
 
-export const payoutsPerBatch = 5000;
+const payoutsPerBatch = 5000;
 
 export const isAwaitingBatch = and(isNull(payouts.batchNumber), eq(payouts.status, 'Pending'));
 

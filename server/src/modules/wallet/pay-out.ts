@@ -6,6 +6,7 @@ import { markStale } from '../helpers/mark-stale';
 import { lockHelper } from '../helpers/queries';
 import { keepRunOut, lockWholeLedger } from './ledger';
 import { readBalances } from './read-wallet';
+import { payoutRuns } from './tables';
 
 type Scope = { runAt: Date } | { helperId: string };
 
@@ -44,7 +45,7 @@ export function runFridayPayouts(db: Database, now: Date) {
   return db.transaction(async (tx) => {
     // An empty ledger records no Friday, since a new stand-in's clock may yet be set back.
     const { rowCount } = await tx.execute(sql`
-      insert into payout_runs (run_at) select ${runAt}::timestamptz
+      insert into ${payoutRuns} (run_at) select ${runAt}::timestamptz
       where exists (select from ledger_entries) on conflict do nothing`);
     if (!rowCount) return 0;
     await lockWholeLedger(tx);
