@@ -127,8 +127,13 @@ test('she builds her week, and the count follows hours that are not saved yet', 
   );
   await screen.openHours();
   await screen.button('1 km less').click();
-  await screen.button('Go back').click();
+  await page.evaluate(() => history.back());
+  await screen.button('Back').click();
+  await expect(page).toHaveURL('/hours');
+  await expect(screen.slider).toHaveValue('4');
+  await page.evaluate(() => history.back());
   await screen.button('Leave').click();
+  await expect(page).toHaveURL('/');
   await expect(screen.button(/^Within 5 km/)).toBeVisible();
 });
 

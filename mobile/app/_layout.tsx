@@ -1,5 +1,6 @@
 import '../global.css';
 import '~/config/validation';
+import '~/hooks/useBrowserBack';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '~/components/ui/ActionButton';

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
+import { useBrowserBack } from './useBrowserBack';
 
 /** While `unsaved`, any way of leaving the screen waits for an answer: a back key or a swipe too. */
 export function useLeaveGuard(unsaved: boolean) {
@@ -13,6 +14,7 @@ export function useLeaveGuard(unsaved: boolean) {
     if (lifted.current) go();
     else setWaiting(() => go);
   });
+  useBrowserBack(unsaved && navigation.canGoBack() ? navigation.goBack : undefined);
 
   return {
     asking: waiting !== undefined,

@@ -1,0 +1,2 @@
+/** A phone's back key already goes through the navigator. */
+export function useBrowserBack(_onBack?: () => void) {}
