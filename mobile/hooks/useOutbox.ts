@@ -13,7 +13,7 @@ const unsent = z.object({
 });
 const outbox = z.array(unsent);
 
-export type Unsent = z.output<typeof unsent>;
+type Unsent = z.output<typeof unsent>;
 
 /** What she has written stays on the phone, through restarts, until it shows up in the thread. */
 export function useOutbox(threadId: ThreadId, messages: Message[]) {

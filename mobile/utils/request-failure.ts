@@ -1,7 +1,7 @@
 import type { AppRefusalCode, RefusalBody } from '@dwj/core/contract/refusals';
 
 /** "offline" means that nothing was sent. After the other two, the server may have acted. */
-export type SilenceCode = 'offline' | 'timeout' | 'unreachable';
+type SilenceCode = 'offline' | 'timeout' | 'unreachable';
 
 /** Every failed call: the server's refusal, with its status, or the reason that none came. */
 export class RequestFailure extends Error {

@@ -2,7 +2,7 @@ import { hours, type Hours } from '@dwj/core/contract/me';
 import type { Hints } from '@dwj/core/contract/offers';
 import { findBlockProblem, joinBlocks, sortBlocks, type Block } from '@dwj/core/rules/availability';
 
-export type Times = Pick<Block, 'start' | 'end'>;
+type Times = Pick<Block, 'start' | 'end'>;
 
 export const usualTimes = {
   fullDay: { start: '07:00', end: '17:00' },

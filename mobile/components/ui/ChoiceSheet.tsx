@@ -4,7 +4,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type Choice<Value> = { value: Value; label: string; detail?: string };
+type Choice<Value> = { value: Value; label: string; detail?: string };
 
 type ChoiceSheetProps<Value> = SheetProps & {
   choices: readonly Choice<Value>[];

@@ -3,7 +3,7 @@ import { failedWith } from '~/utils/request-failure';
 import { closeSession, replaceAccessToken, session, signedOut } from './session';
 import { apiUrl, send, type CallOptions } from './transport';
 
-export { apiUrl, fillPath } from './transport';
+export { fillPath } from './transport';
 
 type CallArguments<E extends Endpoint> = keyof RequestOf<E> extends never
   ? [request?: CallOptions]

@@ -13,6 +13,9 @@ export async function uploadPhoto(photo: Photo) {
   return (await callEndpoint(photoEndpoints.upload, { form })).url;
 }
 
+/** Where many bad tokens come from one address, an expired one gets 429. */
+const isTurnedAway = (status?: number) => status === 401 || status === 429;
+
 const download = (url: string, token: string) =>
   axios.get<ArrayBuffer>(serverOrigin + url, {
     responseType: 'arraybuffer',
@@ -24,7 +27,7 @@ const download = (url: string, token: string) =>
 export async function downloadPhoto(url: string): Promise<Photo> {
   const token = await freshAccessToken();
   const { data } = await download(url, token).catch(async (error: unknown) => {
-    if (!axios.isAxiosError(error) || error.status !== 401) throw error;
+    if (!axios.isAxiosError(error) || !isTurnedAway(error.status)) throw error;
     return download(url, await freshAccessToken(token));
   });
   const characters = Array.from(new Uint8Array(data), (byte) => String.fromCharCode(byte));

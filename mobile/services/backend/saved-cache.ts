@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 /** Android cannot read back a value over about 2 MB, and a character takes up to three bytes. */
-export const maxSavedCharacters = 600_000;
+const maxSavedCharacters = 600_000;
 const maxQueries = 60;
 const maxPages = 5;
 const keptFirst: unknown[] = ['me', 'jobs', 'wallet', 'offers'];

@@ -10,7 +10,7 @@ import { queryClient, restoreCache } from './query-cache';
 import { send } from './transport';
 
 /** One person's stay on this phone. Work begun in one must never finish in the next. */
-export type Session = {
+type Session = {
   credentials: Credentials;
   known: KnownAnswers;
   stopSaving: () => void;

@@ -30,7 +30,7 @@ axiosRetry(http, {
     config?.method === 'get' && (response ? response.status >= 500 : code === 'ERR_NETWORK'),
 });
 
-export type RequestParts = { params?: unknown; query?: unknown; body?: unknown };
+type RequestParts = { params?: unknown; query?: unknown; body?: unknown };
 
 export type CallOptions = {
   /** Sent as multipart in place of a JSON body. On a phone, each file needs uri, name and type. */
@@ -52,7 +52,7 @@ function toFailure({ status, data, headers }: AxiosResponse<unknown>) {
   return new RequestFailure(refusal.code, status, details);
 }
 
-export type Caller = { accessToken: string; known: KnownAnswers };
+type Caller = { accessToken: string; known: KnownAnswers };
 
 /** One call, with no thought of who is signed in. It fails only with a RequestFailure. */
 export async function send<E extends Endpoint>(

@@ -22,7 +22,7 @@ export interface PushGateway {
 }
 
 // She pays for every byte: these keep an hour without a socket under 50 KB.
-export const pollEveryMs = 3 * minuteMs;
+const pollEveryMs = 3 * minuteMs;
 const pollsPerFullRead = 5;
 
 /** Push without a vendor: the live socket, and polling for as long as the socket is down. */
