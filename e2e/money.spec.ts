@@ -150,6 +150,8 @@ test('"Show older" reaches her first job and its pay, dated with last year', asy
     await helper.call('POST', `/jobs/${id}/check-out`);
   }
 
+  // Tall enough for every card, since a list draws only those near her view.
+  await page.setViewportSize({ width: 360, height: 5000 });
   await page.goto('/jobs');
   await page.getByRole('tab', { name: 'Past' }).click();
   await expect(page.getByTestId('job').first()).toContainText('Suburb 30');

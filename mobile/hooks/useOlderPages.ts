@@ -30,5 +30,3 @@ export function useOlderPages<Row>(
     showMore: () => (asked ? void query.fetchNextPage() : setAsked(true)),
   };
 }
-
-export type OlderPages<Row> = ReturnType<typeof useOlderPages<Row>>;

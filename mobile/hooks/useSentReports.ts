@@ -10,5 +10,15 @@ export const reportsQuery = infiniteQueryOptions({
   getNextPageParam: (page) => page.nextCursor,
 });
 
-export const useSentReports = () =>
-  useInfiniteQuery({ ...reportsQuery, select: ({ pages }) => pages.flatMap((p) => p.reports) });
+export function useSentReports() {
+  const reports = useInfiniteQuery({
+    ...reportsQuery,
+    select: ({ pages }) => pages.flatMap((page) => page.reports),
+  });
+  const older = {
+    hasMore: reports.hasNextPage,
+    busy: reports.isFetchingNextPage,
+    showMore: () => void reports.fetchNextPage(),
+  };
+  return { reports, older };
+}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ReportCard } from '~/components/reports/ReportCard';
 import { ActionButton } from '~/components/ui/ActionButton';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { QueryState } from '~/components/ui/QueryState';
-import { Screen } from '~/components/ui/Screen';
+import { ListScreen } from '~/components/ui/ListScreen';
+import { ShowOlder } from '~/components/ui/ShowOlder';
 import { useReportDrafts } from '~/hooks/useReportDraft';
 import { useSentReports } from '~/hooks/useSentReports';
 
@@ -13,36 +13,28 @@ const writeReport = (jobId?: string) =>
 
 export default function ReportsScreen() {
   const { t } = useTranslation();
-  const reports = useSentReports();
+  const { reports, older } = useSentReports();
   const [drafts] = useReportDrafts();
   return (
-    <Screen
+    <ListScreen
       title={t('reports.title')}
-      onRefresh={reports.refetch}
-      footer={<ActionButton label={t('reports.new')} onPress={() => writeReport()} />}>
-      {drafts?.map((draft) => (
+      query={reports}
+      heading={drafts?.map((draft) => (
         <ReportCard key={draft.clientId} report={draft} onPress={() => writeReport(draft.jobId)} />
       ))}
-      <QueryState
-        query={reports}
-        isEmpty={(sent) => sent.length === 0 && !drafts?.length}
-        empty={
+      rows={reports.data ?? []}
+      drawRow={(report) => <ReportCard report={report} />}
+      empty={
+        !drafts?.length && (
           <EmptyState
             icon="flag-outline"
             title={t('reports.none')}
             message={t('reports.private')}
           />
-        }>
-        {(sent) => sent.map((report) => <ReportCard key={report.id} report={report} />)}
-      </QueryState>
-      {reports.hasNextPage && (
-        <ActionButton
-          variant="link"
-          label={t('reports.older')}
-          busy={reports.isFetchingNextPage}
-          onPress={() => void reports.fetchNextPage()}
-        />
-      )}
-    </Screen>
+        )
+      }
+      end={<ShowOlder older={older} />}
+      footer={<ActionButton label={t('reports.new')} onPress={() => writeReport()} />}
+    />
   );
 }

@@ -32,7 +32,7 @@ export function MessageList({ thread, otherName, intro }: MessageListProps) {
       inverted
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={20}
+      windowSize={7}
       data={[...(query.data?.messages ?? []), ...outbox.waiting].reverse()}
       keyExtractor={(item) => ('seq' in item ? `${item.seq}` : item.clientId)}
       renderItem={({ item }) =>

@@ -9,6 +9,9 @@ import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
+/** Grey, not faint: she may be reading an address from it in the sun. */
+export const greyed = { filter: 'grayscale(1)' };
+
 type QueryStateProps<Data> = {
   query: Readable<Data>;
   children: (data: Data, state: { stale: boolean }) => ReactNode;
@@ -44,11 +47,10 @@ export function QueryState<Data>({ query, children, isEmpty, empty }: QueryState
           action={online ? retry : undefined}
         />
       )}
-      {/* Grey, not faint: she may be reading an address from it in the sun. */}
       <View
         testID={stale ? 'stale' : undefined}
         className="shrink grow gap-3"
-        style={stale && { filter: 'grayscale(1)' }}>
+        style={stale && greyed}>
         {isEmpty?.(query.data) ? empty : children(query.data, { stale })}
       </View>
     </>

@@ -29,7 +29,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
   );
 }
 
-type ScreenProps = HeaderProps & {
+export type ScreenProps = HeaderProps & {
   children: ReactNode;
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import type { OlderPages } from '~/hooks/useOlderPages';
 import { ActionButton } from './ActionButton';
 import { FieldError } from './TextField';
 
+type OlderPages = { hasMore: boolean; busy: boolean; failure?: string; showMore: () => void };
+
 /** The foot of a history list. */
-export function ShowOlder({ older }: { older: OlderPages<unknown> }) {
+export function ShowOlder({ older }: { older: OlderPages }) {
   const { t } = useTranslation();
   if (!older.hasMore) return null;
   return (
@@ -12,7 +13,7 @@ export function ShowOlder({ older }: { older: OlderPages<unknown> }) {
       <FieldError message={older.failure} />
       <ActionButton
         variant="secondary"
-        label={t('jobs.showOlder')}
+        label={t('common.showOlder')}
         busy={older.busy}
         onPress={older.showMore}
       />

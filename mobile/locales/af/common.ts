@@ -7,6 +7,7 @@ export default {
   goBack: 'Gaan terug',
   close: 'Maak toe',
   save: 'Stoor',
+  showOlder: 'Wys oueres',
   retry: 'Probeer weer',
   signOut: 'Meld af',
   language: 'Taal',

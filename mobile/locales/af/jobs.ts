@@ -14,7 +14,6 @@ export default {
     hint: 'Voltooide en gekanselleerde werke wys hier.',
   },
   seeOffers: 'Sien aanbiedinge',
-  showOlder: 'Wys oueres',
   agreedPay: 'Ooreengekome betaling',
   chat: 'Gesels',
   report: 'Meld ’n probleem aan',

@@ -5,7 +5,6 @@ export default {
   title: 'My verslae',
   new: 'Meld ’n probleem aan',
   none: 'Geen verslae nie',
-  older: 'Wys ouer verslae',
   private: 'Net ons span lees jou verslae. Huishoudings sien dit nooit nie.',
   category: 'Waaroor gaan dit?',
   chooseCategory: 'Kies waaroor dit gaan.',

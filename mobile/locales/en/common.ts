@@ -4,6 +4,7 @@ export default {
   goBack: 'Go back',
   close: 'Close',
   save: 'Save',
+  showOlder: 'Show older',
   retry: 'Try again',
   signOut: 'Sign out',
   language: 'Language',

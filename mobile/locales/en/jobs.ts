@@ -11,7 +11,6 @@ export default {
     hint: 'Finished and cancelled jobs show here.',
   },
   seeOffers: 'See offers',
-  showOlder: 'Show older',
   agreedPay: 'Agreed pay',
   chat: 'Chat',
   report: 'Report a problem',

@@ -2,7 +2,6 @@ export default {
   title: 'My reports',
   new: 'Report a problem',
   none: 'No reports',
-  older: 'Show older reports',
   private: 'Only our team reads your reports. Households never see them.',
   category: 'What is it about?',
   chooseCategory: 'Choose what it is about.',

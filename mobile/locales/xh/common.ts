@@ -7,6 +7,7 @@ export default {
   goBack: 'Buyela emva',
   close: 'Vala',
   save: 'Gcina',
+  showOlder: 'Bonisa ezindala',
   retry: 'Zama kwakhona',
   signOut: 'Phuma',
   language: 'Ulwimi',

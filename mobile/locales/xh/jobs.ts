@@ -14,7 +14,6 @@ export default {
     hint: 'Imisebenzi egqityiweyo nerhoxisiweyo ivela apha.',
   },
   seeOffers: 'Jonga amathuba',
-  showOlder: 'Bonisa ezindala',
   agreedPay: 'Intlawulo ekuvunyelwene ngayo',
   chat: 'Ncokola',
   report: 'Xela ingxaki',

@@ -5,7 +5,6 @@ export default {
   title: 'Iingxelo zam',
   new: 'Xela ingxaki',
   none: 'Akukho zingxelo',
-  older: 'Bonisa iingxelo ezindala',
   private: 'Liqela lethu kuphela elifunda iingxelo zakho. Iintsapho azizokuze zizibone.',
   category: 'Imalunga nantoni?',
   chooseCategory: 'Khetha ukuba imalunga nantoni.',

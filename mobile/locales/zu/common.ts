@@ -7,6 +7,7 @@ export default {
   goBack: 'Buyela emuva',
   close: 'Vala',
   save: 'Londoloza',
+  showOlder: 'Bonisa okudala',
   retry: 'Zama futhi',
   signOut: 'Phuma',
   language: 'Ulimi',

@@ -14,7 +14,6 @@ export default {
     hint: 'Imisebenzi eqediwe nekhanseliwe ivela lapha.',
   },
   seeOffers: 'Bona amathuba',
-  showOlder: 'Bonisa okudala',
   agreedPay: 'Inkokhelo okuvunyelwene ngayo',
   chat: 'Xoxa',
   report: 'Bika inkinga',

@@ -5,7 +5,6 @@ export default {
   title: 'Imibiko yami',
   new: 'Bika inkinga',
   none: 'Ayikho imibiko',
-  older: 'Bonisa imibiko emidala',
   private: 'Yithimba lethu kuphela elifunda imibiko yakho. Imindeni ayiyiboni neze.',
   category: 'Imayelana nani?',
   chooseCategory: 'Khetha ukuthi imayelana nani.',

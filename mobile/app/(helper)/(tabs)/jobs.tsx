@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { JobCard } from '~/components/jobs/JobCard';
 import { JobTabs, type JobTab } from '~/components/jobs/JobTabs';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { QueryState } from '~/components/ui/QueryState';
-import { Screen } from '~/components/ui/Screen';
+import { ListScreen } from '~/components/ui/ListScreen';
 import { ShowOlder } from '~/components/ui/ShowOlder';
 import { Text } from '~/components/ui/Text';
 import { useJobs, useOlderJobs } from '~/hooks/useJobs';
@@ -25,25 +24,28 @@ export default function JobsRoute() {
   const seeOffers = { label: t('jobs.seeOffers'), onPress: () => router.navigate('/') };
 
   return (
-    <Screen inTabs onRefresh={jobs.refetch}>
-      <Text role="heading" variant="title">
-        {t('common.tabs.jobs')}
-      </Text>
-      <JobTabs selected={tab} onSelect={setTab} />
-      <QueryState
-        query={jobs}
-        isEmpty={() => shown.length === 0}
-        empty={
-          <EmptyState
-            icon="calendar-check-outline"
-            title={t(`jobs.${tab}.none`)}
-            message={t(`jobs.${tab}.hint`)}
-            action={tab === 'upcoming' ? seeOffers : undefined}
-          />
-        }>
-        {() => shown.map((job) => <JobCard key={job.id} job={job} now={now} onOpen={openJob} />)}
-      </QueryState>
-      {tab === 'past' && <ShowOlder older={older} />}
-    </Screen>
+    <ListScreen
+      inTabs
+      query={jobs}
+      heading={
+        <>
+          <Text role="heading" variant="title">
+            {t('common.tabs.jobs')}
+          </Text>
+          <JobTabs selected={tab} onSelect={setTab} />
+        </>
+      }
+      rows={shown}
+      drawRow={(job) => <JobCard job={job} now={now} onOpen={openJob} />}
+      empty={
+        <EmptyState
+          icon="calendar-check-outline"
+          title={t(`jobs.${tab}.none`)}
+          message={t(`jobs.${tab}.hint`)}
+          action={tab === 'upcoming' ? seeOffers : undefined}
+        />
+      }
+      end={tab === 'past' && <ShowOlder older={older} />}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '~/components/ui/EmptyState';
-import { QueryState } from '~/components/ui/QueryState';
-import { Screen } from '~/components/ui/Screen';
+import { ListScreen } from '~/components/ui/ListScreen';
 import { ShowOlder } from '~/components/ui/ShowOlder';
 import { Text } from '~/components/ui/Text';
 import { Balances } from '~/components/wallet/Balances';
@@ -12,33 +11,32 @@ import { useWatchedWallet } from '~/hooks/useWallet';
 export default function WalletRoute() {
   const { t } = useTranslation();
   const { wallet, older } = useWatchedWallet();
+  const rows = [...(wallet.data?.transactions ?? []), ...older.rows];
   return (
-    <Screen inTabs onRefresh={wallet.refetch}>
-      <Text role="heading" variant="title">
-        {t('common.tabs.wallet')}
-      </Text>
-      <QueryState query={wallet}>
-        {(data) => (
-          <>
-            <Balances wallet={data} onBank={() => router.navigate('/account/bank')} />
-            {data.transactions.length === 0 ? (
-              <EmptyState
-                icon="wallet-outline"
-                title={t('wallet.none')}
-                message={t('wallet.hint')}
-              />
-            ) : (
-              <Text role="heading" variant="subheading" className="mt-2">
-                {t('wallet.transactions')}
-              </Text>
-            )}
-            {[...data.transactions, ...older.rows].map((transaction) => (
-              <TransactionCard key={transaction.id} transaction={transaction} />
-            ))}
-            <ShowOlder older={older} />
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <ListScreen
+      inTabs
+      query={wallet}
+      heading={
+        <Text role="heading" variant="title">
+          {t('common.tabs.wallet')}
+        </Text>
+      }
+      summary={(data) => (
+        <>
+          <Balances wallet={data} onBank={() => router.navigate('/account/bank')} />
+          {rows.length > 0 && (
+            <Text role="heading" variant="subheading" className="my-2">
+              {t('wallet.transactions')}
+            </Text>
+          )}
+        </>
+      )}
+      rows={rows}
+      drawRow={(transaction) => <TransactionCard transaction={transaction} />}
+      empty={
+        <EmptyState icon="wallet-outline" title={t('wallet.none')} message={t('wallet.hint')} />
+      }
+      end={<ShowOlder older={older} />}
+    />
   );
 }
