@@ -4,6 +4,7 @@ export const accountMenu = [
   { words: 'reports', icon: 'flag-outline', path: '/reports' },
   { words: 'profile', icon: 'account-outline', path: '/account/profile' },
   { words: 'hours', icon: 'map-clock-outline', path: '/hours' },
+  { words: 'declined', icon: 'undo', path: '/declined' },
   { words: 'bank', icon: 'bank-outline', path: '/account/bank' },
   { words: 'language', icon: 'translate', sheet: 'language' },
   { words: 'notifications', icon: 'bell-outline', path: '/account/notifications' },

@@ -7,6 +7,7 @@ export default {
     reports: 'My verslae',
     profile: 'My profiel',
     hours: 'Ure en afstand',
+    declined: 'Aanbiedinge wat jy afgewys het',
     bank: 'Bankbesonderhede',
     language: 'Taal',
     notifications: 'Kennisgewings',

@@ -4,6 +4,7 @@ export default {
     reports: 'My reports',
     profile: 'My profile',
     hours: 'Hours and distance',
+    declined: 'Offers you declined',
     bank: 'Bank details',
     language: 'Language',
     notifications: 'Notifications',

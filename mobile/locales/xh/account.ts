@@ -7,6 +7,7 @@ export default {
     reports: 'Iingxelo zam',
     profile: 'Iprofayile yam',
     hours: 'Iiyure nomgama',
+    declined: 'Amathuba owalileyo',
     bank: 'Iinkcukacha zebhanki',
     language: 'Ulwimi',
     notifications: 'Izaziso',

@@ -7,6 +7,7 @@ export default {
     reports: 'Imibiko yami',
     profile: 'Iphrofayela yami',
     hours: 'Amahora nebanga',
+    declined: 'Amathuba owenqabile',
     bank: 'Imininingwane yasebhange',
     language: 'Ulimi',
     notifications: 'Izaziso',
