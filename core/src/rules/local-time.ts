@@ -26,6 +26,10 @@ export function localTime(instant: Instant) {
   };
 }
 
+/** The instant of a date ("2027-03-01") and a time ("08:30") in South Africa. */
+export const atLocalTime = (date: string, time: string) =>
+  new Date(Date.parse(`${date}T${time}Z`) - sastOffsetMs);
+
 export function startOfLocalDay(instant: Instant) {
   return Math.floor((toMs(instant) + sastOffsetMs) / dayMs) * dayMs - sastOffsetMs;
 }

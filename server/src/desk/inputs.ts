@@ -1,4 +1,4 @@
-import { sastOffsetMs, toClockTime } from '@dwj/core/rules/local-time';
+import { toClockTime } from '@dwj/core/rules/local-time';
 import { parseRand } from '@dwj/core/rules/money';
 import { z } from 'zod';
 
@@ -41,10 +41,6 @@ export const clockTime = typedAs((typed) => {
   const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour);
   return toClockTime(hours * 60 + Number(minute));
 }, 'Must be a time, such as 08:30');
-
-/** The instant of a date and a time in South Africa. */
-export const atLocalTime = (date: string, time: string) =>
-  new Date(Date.parse(`${date}T${time}Z`) - sastOffsetMs);
 
 /** "-26.2, 28.04", as a map app copies it, or with decimal commas and a space between. */
 export const position = typedAs((typed) => {

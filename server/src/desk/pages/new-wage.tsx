@@ -1,5 +1,5 @@
 import { wageFloor, type WageFloor } from '@dwj/core/contract/wages';
-import { localTime } from '@dwj/core/rules/local-time';
+import { atLocalTime, localTime } from '@dwj/core/rules/local-time';
 import { formatRand } from '@dwj/core/rules/money';
 import { z } from 'zod';
 import type { Database } from '../../db/connection';
@@ -8,7 +8,7 @@ import { readFloorForOffer } from '../../modules/wages/floors';
 import { setWageFloor } from '../../modules/wages/set-floor';
 import { Refusal } from '../../refusal';
 import { action, page } from '../declare';
-import { atLocalTime, localDate, rand } from '../inputs';
+import { localDate, rand } from '../inputs';
 import { Facts, formatDay, Link, Note } from '../ui/content';
 import { Form } from '../ui/forms';
 

@@ -1,11 +1,12 @@
 import { newOffer } from '@dwj/core/contract/household-offers';
+import { atLocalTime } from '@dwj/core/rules/local-time';
 import { formatRand } from '@dwj/core/rules/money';
 import { z } from 'zod';
 import { postOffer } from '../../modules/offers/post-offer';
 import { readFloorForOffer } from '../../modules/wages/floors';
 import { Refusal } from '../../refusal';
 import { action, page } from '../declare';
-import { atLocalTime, clockTime, localDate, optional, position, rand } from '../inputs';
+import { clockTime, localDate, optional, position, rand } from '../inputs';
 import { formatTime, formatWhen } from '../ui/content';
 import { Field, Form } from '../ui/forms';
 

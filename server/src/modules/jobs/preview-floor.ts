@@ -1,6 +1,7 @@
 import { cancelledJobStates } from '@dwj/core/contract/jobs';
 import type { WageFloor } from '@dwj/core/contract/wages';
-import { and, count, eq, gt, isNull, lt, not, notInArray, sql, type SQL } from 'drizzle-orm';
+import { atLocalTime } from '@dwj/core/rules/local-time';
+import { and, count, eq, gt, gte, isNull, lt, not, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { helpers } from '../helpers/tables';
 import { offers } from '../offers/tables';
@@ -9,7 +10,7 @@ import { owedForRise, toppedUpCents } from './earnings';
 import { jobs } from './tables';
 
 /** Jobs that are owed the same come as one row, since a late rise can reach a great many. */
-const groupJobsUnder = (db: Database, newFloors: SQL) =>
+const groupJobsUnder = (db: Database, newFloors: SQL, from: Date) =>
   db
     .select({
       isFinished: sql<boolean>`${jobs.checkOutAt} is not null`,
@@ -25,6 +26,7 @@ const groupJobsUnder = (db: Database, newFloors: SQL) =>
     .crossJoin(newFloors)
     .where(
       and(
+        gte(jobs.startAt, from),
         notInArray(jobs.state, [...cancelledJobStates]),
         lt(offers.hourlyRateCents, floorOn(jobs.startAt))
       )
@@ -42,7 +44,8 @@ function countNewlyHidden(db: Database, newFloors: SQL, now: Date) {
 export async function previewFloor(db: Database, floor: WageFloor, now: Date) {
   const newFloors = floorsWith(floor);
   const effect = { finishedJobs: 0, topUpCents: 0, liveJobs: 0 };
-  for (const { isFinished, minutes, alike, ...rates } of await groupJobsUnder(db, newFloors)) {
+  const groups = await groupJobsUnder(db, newFloors, atLocalTime(floor.effectiveFrom, '00:00'));
+  for (const { isFinished, minutes, alike, ...rates } of groups) {
     const owedCents = owedForRise(minutes, rates);
     if (owedCents <= 0) continue;
     effect[isFinished ? 'finishedJobs' : 'liveJobs'] += alike;
