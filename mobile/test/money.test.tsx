@@ -70,6 +70,7 @@ test('a cancellation made while the app was closed is a notification and a banne
 
   await tap(/Your job on Mon 11 Jan/);
   await screen.findByText('Cancelled by the household');
-  await waitFor(() => expect(screen.queryByTestId('alert', { hidden: true })).toBeNull());
+  // A count, since Jest takes seconds to describe an element each time the check is not yet met.
+  await waitFor(() => expect(screen.queryAllByTestId('alert', { hidden: true }).length).toBe(0));
   expect(await helper.call('GET', '/alerts')).toEqual({ alerts: [] });
 });

@@ -11,7 +11,7 @@ import { useSentReports } from '~/hooks/useSentReports';
 const writeReport = (jobId?: string) =>
   router.push({ pathname: '/report/new', params: jobId ? { jobId } : {} });
 
-export default function ReportsScreen() {
+export default function ReportsRoute() {
   const { t } = useTranslation();
   const { reports, older } = useSentReports();
   const [drafts] = useReportDrafts();

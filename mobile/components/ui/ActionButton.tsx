@@ -45,7 +45,10 @@ export function ActionButton(props: ActionButtonProps) {
         props.className
       )}>
       {busy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size={20} />}
-      <Text variant="strong" tone={tone} className="shrink text-center">
+      <Text
+        variant="strong"
+        tone={tone}
+        className={clsx('shrink', variant !== 'link' && 'text-center')}>
         {label}
       </Text>
     </Touchable>

@@ -11,7 +11,7 @@ import { useNotice } from '~/contexts/NoticeProvider';
 import { useAttachedJob } from '~/hooks/useAttachedJob';
 import { useReportDraft } from '~/hooks/useReportDraft';
 
-export default function NewReportScreen() {
+export default function NewReportRoute() {
   const { t } = useTranslation();
   const { announce } = useNotice();
   const jobId = useAttachedJob();

@@ -7,7 +7,7 @@ import { Note } from '~/components/ui/Banner';
 import { useJob } from '~/hooks/useJobs';
 import { useThread } from '~/hooks/useThread';
 
-export default function JobChatScreen() {
+export default function JobChatRoute() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const thread = useThread(id);
