@@ -5,6 +5,6 @@ const { releaseOrigin } = require('../config/release-origin');
  * `expo export:embed`. A plain `expo export` with no address installs nowhere, so it may go on.
  */
 module.exports = function checkAddress({ dev, platform, address, argv }) {
-  if (dev || platform === 'web') return;
+  if (dev || !['android', 'ios'].includes(platform)) return;
   if (address || argv.includes('export:embed')) releaseOrigin(address);
 };
