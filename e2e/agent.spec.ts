@@ -42,6 +42,7 @@ test('an agent registers a helper, who then signs in and finds the account ready
   await joining.take('Front of the card', await photoOfCard());
   await page.reload();
   await expect(page.getByRole('img', { name: 'Front of the card' })).toBeVisible();
+  await expectAccessible(page);
   await button('Later').click();
   await expect(text('Lindiwe Khumalo')).toBeVisible();
   await expectAccessible(page);
@@ -63,6 +64,9 @@ test('an agent registers a helper, who then signs in and finds the account ready
   await text('Lindiwe Khumalo').click();
   await joining.photographBook();
   await button('Send photos').click();
+  await button('Next').click();
+  await button('Skip: no bank account yet').click();
+  await text('Without hours, the helper gets no offers.').click();
   await button(/^Use Mon–Fri/).click();
   await expectAccessible(page);
   await stayAfter('Later');

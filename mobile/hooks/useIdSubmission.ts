@@ -24,7 +24,7 @@ function toForm(draft: IdDraft) {
   return form;
 }
 
-export type IdCalls = {
+type IdCalls = {
   send: (request: CallOptions & { form: FormData }) => Promise<unknown>;
   /** Reads how the check stands again. */
   refresh: () => Promise<unknown>;

@@ -16,7 +16,8 @@ export function usePhoneField(steps: CodeSteps, typed: string, onType: (typed: s
   }
 
   const field = {
-    prefix: '+27',
+    // A pasted or autofilled number brings its own.
+    prefix: typed.trimStart().startsWith('+') ? undefined : '+27',
     error: invalid ? t('signIn.phoneInvalid') : (steps.lock ?? steps.failure),
     inputMode: 'tel',
     maxLength: 40,

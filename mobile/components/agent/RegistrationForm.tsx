@@ -6,7 +6,7 @@ import { IdCheckForm } from '~/components/id-check/IdCheckForm';
 import { RejectionBanner } from '~/components/id-check/RejectionBanner';
 import { ProfileForm } from '~/components/profile/ProfileForm';
 import { ActionButton } from '~/components/ui/ActionButton';
-import { Note } from '~/components/ui/Banner';
+import { Banner } from '~/components/ui/Banner';
 import { Screen } from '~/components/ui/Screen';
 import { FieldError } from '~/components/ui/TextField';
 import { acceptsPhotos } from '~/hooks/useIdSubmission';
@@ -54,7 +54,13 @@ export function RegistrationForm(props: RegistrationFormProps) {
         <Screen {...header} footer={<ActionButton label={next} onPress={() => goTo('hours')} />}>
           {children}
           <RejectionBanner check={idCheck} />
-          <Note icon="check" message={t('joining.agent.idSent')} />
+          {idCheck.status !== 'Rejected' && (
+            <Banner
+              tone="success"
+              icon="check-circle-outline"
+              message={t('joining.agent.idSent')}
+            />
+          )}
         </Screen>
       );
     case 'hours':

@@ -28,7 +28,10 @@ export function RegistrationSummary({ registration, onChange }: RegistrationSumm
     {
       step: 'hours',
       icon: 'calendar-clock',
-      detail: t('joining.agent.hoursSummary', { days, km: helper.radiusKm }),
+      detail:
+        days > 0
+          ? t('joining.agent.hoursSummary', { days, km: helper.radiusKm })
+          : t('joining.agent.noHours'),
     },
     {
       step: 'bank',

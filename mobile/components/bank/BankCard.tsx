@@ -21,7 +21,7 @@ export function BankCard({ account, accountNumber }: BankCardProps) {
           <Text tone="muted" className="max-w-full">
             {t(`joining.bank.fields.${fact}`)}
           </Text>
-          <Text variant="strong" className="max-w-full">
+          <Text variant="strong" className="ml-auto max-w-full text-right">
             {facts[fact]}
           </Text>
         </View>

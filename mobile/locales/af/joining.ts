@@ -161,6 +161,7 @@ export default {
     },
     idSent: 'Die ID-foto’s is by ons personeel.',
     hoursSummary: 'Dae per week: {{days}}. Tot {{km}} km.',
+    noHours: 'Nog geen. Sonder ure kry die helper geen aanbiedinge nie.',
     skipBank: 'Slaan oor: nog geen bankrekening nie',
     keepBank: 'Hou die gestoorde besonderhede',
     noBank: 'Nog geen. Uitbetalings wag tot die helper een byvoeg.',

@@ -147,6 +147,7 @@ export default {
     },
     idSent: 'The ID photos are with our staff.',
     hoursSummary: 'Days a week: {{days}}. Up to {{km}} km.',
+    noHours: 'None yet. Without hours, the helper gets no offers.',
     skipBank: 'Skip: no bank account yet',
     keepBank: 'Keep the saved details',
     noBank: 'None yet. Payouts wait until the helper adds one.',

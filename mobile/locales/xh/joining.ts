@@ -164,6 +164,7 @@ export default {
     },
     idSent: 'Iifoto zesazisi zikubasebenzi bethu.',
     hoursSummary: 'Iintsuku ngeveki: {{days}}. Ukuya kwi-{{km}} km.',
+    noHours: 'Azikabikho. Ngaphandle kweeyure, umncedisi akawafumani amathuba.',
     skipBank: 'Tsiba: ayikabikho iakhawunti yebhanki',
     keepBank: 'Shiya iinkcukacha ezigciniweyo',
     noBank: 'Ayikabikho. Iintlawulo zilinda umncedisi ayifake.',

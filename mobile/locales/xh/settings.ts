@@ -2,15 +2,12 @@ import type english from '../en/settings';
 import type { Words } from '../words';
 
 export default {
-  notifications: 'Izaziso',
   notifyMe: 'Ndazise ngamathuba amatsha, imiyalezo neentlawulo zasebhankini',
   notAllowed: 'Ifowuni yakho ayiyivumeli le app ukuba ibonise izaziso.',
   allow: 'Vumela izaziso',
-  openSettings: 'Vula iisetingi',
   onlyWhileOpen: 'Izaziso zifika kuphela xa i-app ivuliwe. Ezinye iindaba zilinda ude uyivule.',
   bySms: 'Ukuba usapho luyarhoxisa okanye intlawulo yasebhankini ayiphumeleli, ufumana ne-SMS.',
   noAddress: 'Isaziso asize sibonise idilesi okanye amagama omyalezo.',
-  credits: 'Imithombo yolwazi',
   places: 'Iindawo',
   placesLicence:
     'Ilayisenisi ye-Who’s On First: github.com/whosonfirst-data/whosonfirst-data-admin-za/blob/master/LICENSE.md',

@@ -15,7 +15,7 @@ export default {
   codeInvalid: 'Faka amanani ama-6 akwiSMS.',
   verify: 'Ngena',
   resend: 'Thumela ikhowudi entsha',
-  resendIn: 'Thumela ikhowudi entsha emva kwe-{{wait}}',
+  resendIn: 'Ikhowudi entsha emva kwe-{{wait}}',
   resent: 'Sithumele ikhowudi entsha.',
   changeNumber: 'Tshintsha inombolo',
   refusals: {

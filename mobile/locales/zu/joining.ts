@@ -166,6 +166,7 @@ export default {
     },
     idSent: 'Izithombe zikamazisi zikubasebenzi bethu.',
     hoursSummary: 'Izinsuku ngesonto: {{days}}. Kuze kufike ku-{{km}} km.',
+    noHours: 'Awakabi khona. Ngaphandle kwamahora, umsizi akawatholi amathuba.',
     skipBank: 'Yeqa: ayikabi khona i-akhawunti yasebhange',
     keepBank: 'Gcina imininingwane elondoloziwe',
     noBank: 'Ayikabi khona. Izinkokhelo zilinda umsizi ayifake.',

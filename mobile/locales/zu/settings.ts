@@ -2,15 +2,12 @@ import type english from '../en/settings';
 import type { Words } from '../words';
 
 export default {
-  notifications: 'Izaziso',
   notifyMe: 'Ngazise ngamathuba amasha, imilayezo nezinkokhelo zasebhange',
   notAllowed: 'Ifoni yakho ayiyivumeli le app ukuthi ibonise izaziso.',
   allow: 'Vumela izaziso',
-  openSettings: 'Vula izilungiselelo',
   onlyWhileOpen: 'Izaziso zifika kuphela uma i-app ivuliwe. Ezinye izindaba zilinda uze uyivule.',
   bySms: 'Uma umndeni ukhansela noma inkokhelo yasebhange yehluleka, uthola ne-SMS.',
   noAddress: 'Isaziso asilokothi sibonise ikheli noma amagama omlayezo.',
-  credits: 'Imithombo yolwazi',
   places: 'Izindawo',
   placesLicence:
     'Ilayisensi ye-Who’s On First: github.com/whosonfirst-data/whosonfirst-data-admin-za/blob/master/LICENSE.md',

@@ -15,7 +15,7 @@ export default {
   codeInvalid: 'Faka izinombolo ezi-6 eziku-SMS.',
   verify: 'Ngena',
   resend: 'Thumela ikhodi entsha',
-  resendIn: 'Thumela ikhodi entsha emva kuka-{{wait}}',
+  resendIn: 'Ikhodi entsha emva kuka-{{wait}}',
   resent: 'Sithumele ikhodi entsha.',
   changeNumber: 'Shintsha inombolo',
   refusals: {

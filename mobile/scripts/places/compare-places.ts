@@ -4,7 +4,7 @@ import { metroOf } from './metros';
 
 const toleranceKm = 2;
 
-export type Verdict = 'checked' | 'unchecked' | 'dropped';
+type Verdict = 'checked' | 'unchecked' | 'dropped';
 
 /**
  * Compares a place with the reference's rows of the same name in its metro. The reference's other

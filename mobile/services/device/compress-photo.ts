@@ -4,7 +4,7 @@ import type { Photo } from '~/types/photo';
 import { discardPhoto, savePhoto } from './photo-files';
 
 /** She pays for every byte that she sends. */
-export const maxSentBytes = 300_000;
+const maxSentBytes = 300_000;
 
 // The first keeps an ID's small print readable. Even pure noise fits at the last.
 const attempts = [

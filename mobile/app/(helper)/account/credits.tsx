@@ -11,10 +11,10 @@ const credits = [
   { title: 'settings.translations', lines: ['settings.translationsCredit'] },
 ] as const;
 
-export default function CreditsScreen() {
+export default function CreditsRoute() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.credits')}>
+    <Screen title={t('account.menu.credits')}>
       {credits.map(({ title, lines }) => (
         <Card key={title} className="gap-2">
           <Text role="heading" variant="subheading">

@@ -4,12 +4,12 @@ import { CheckRow } from '~/components/ui/CheckRow';
 import { Screen } from '~/components/ui/Screen';
 import { useNotifications } from '~/hooks/useNotifications';
 
-export default function NotificationsScreen() {
+export default function NotificationsRoute() {
   const { t } = useTranslation();
   const { ready, wanted, setWanted, permission, ask } = useNotifications();
-  const allow = t(permission === 'denied' ? 'settings.openSettings' : 'settings.allow');
+  const allow = t(permission === 'denied' ? 'joining.photo.openSettings' : 'settings.allow');
   return (
-    <Screen title={t('settings.notifications')}>
+    <Screen title={t('account.menu.notifications')}>
       {ready && <CheckRow label={t('settings.notifyMe')} checked={wanted} onChange={setWanted} />}
       {ready && wanted && permission !== 'granted' && (
         <Banner

@@ -2,7 +2,7 @@ import { SupportChat } from '~/components/support/SupportChat';
 import { useAttachedJob } from '~/hooks/useAttachedJob';
 
 /** Her thread at any hour, so that she can read an answer after support has closed. */
-export default function SupportChatScreen() {
+export default function SupportChatRoute() {
   const jobId = useAttachedJob();
   return <SupportChat jobId={jobId} />;
 }

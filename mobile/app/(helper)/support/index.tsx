@@ -5,7 +5,7 @@ import { Screen } from '~/components/ui/Screen';
 import { useAttachedJob } from '~/hooks/useAttachedJob';
 import { useSupportHours } from '~/hooks/useSupport';
 
-export default function SupportScreen() {
+export default function SupportRoute() {
   const { t } = useTranslation();
   const jobId = useAttachedJob();
   const { isOpen } = useSupportHours();

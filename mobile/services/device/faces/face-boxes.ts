@@ -13,7 +13,7 @@ const grids = [
 /** Centre and size, then six landmarks that a count does not need. */
 const numbersPerBox = 16;
 
-export type FaceBox = { score: number; x: number; y: number; width: number; height: number };
+type FaceBox = { score: number; x: number; y: number; width: number; height: number };
 
 /** Every confident guess in the model's four outputs, which are told apart by their lengths. */
 export function findFaces(outputs: ArrayLike<number>[]): FaceBox[] {
