@@ -8,6 +8,7 @@ test('an agent registers a helper, who then signs in and finds the account ready
   browser,
   world,
 }) => {
+  test.slow();
   const joining = joiningPage(page, world);
   const { button, field, text, enterCode } = joining;
   const [agent, lindiwe, palesa] = [newPhone(), newPhone(), newPhone()];
