@@ -9,8 +9,10 @@ import { floorForOffer, floorOn, floors, floorsWith } from '../wages/floors';
 import { owedForRise, toppedUpCents } from './earnings';
 import { jobs } from './tables';
 
+const paysUnder = (floor: WageFloor) => lt(offers.hourlyRateCents, floor.minWageCentsPerHour);
+
 /** Jobs that are owed the same come as one row, since a late rise can reach a great many. */
-const groupJobsUnder = (db: Database, newFloors: SQL, from: Date) =>
+const groupJobsUnder = (db: Database, floor: WageFloor) =>
   db
     .select({
       isFinished: sql<boolean>`${jobs.checkOutAt} is not null`,
@@ -23,33 +25,35 @@ const groupJobsUnder = (db: Database, newFloors: SQL, from: Date) =>
     .from(jobs)
     .innerJoin(offers, eq(offers.id, jobs.offerId))
     .innerJoin(helpers, and(eq(helpers.id, jobs.helperId), isNull(helpers.deletedAt)))
-    .crossJoin(newFloors)
+    .crossJoin(floorsWith(floor))
     .where(
       and(
-        gte(jobs.startAt, from),
+        gte(jobs.startAt, atLocalTime(floor.effectiveFrom, '00:00')),
         notInArray(jobs.state, [...cancelledJobStates]),
-        lt(offers.hourlyRateCents, floorOn(jobs.startAt))
+        paysUnder(floor)
       )
     )
     .groupBy(sql`1, 2, 3, 4, 5`);
 
-function countNewlyHidden(db: Database, newFloors: SQL, now: Date) {
-  const floor = floorForOffer(offers.startAt, sql`${now}::timestamptz`);
-  const isUnder = (these: SQL) => lt(offers.hourlyRateCents, sql`(select ${floor} from ${these})`);
+function countNewlyHidden(db: Database, floor: WageFloor, now: Date) {
+  const cents = floorForOffer(offers.startAt, sql`${now}::timestamptz`);
+  const isHiddenBy = (these: SQL) =>
+    lt(offers.hourlyRateCents, sql`(select ${cents} from ${these})`);
   const isOpen = and(eq(offers.state, 'Open'), gt(offers.expiresAt, now));
-  return db.$count(offers, and(isOpen, isUnder(newFloors), not(isUnder(floors))));
+  return db.$count(
+    offers,
+    and(isOpen, paysUnder(floor), isHiddenBy(floorsWith(floor)), not(isHiddenBy(floors)))
+  );
 }
 
 /** What saving this floor would do now. It changes nothing. */
 export async function previewFloor(db: Database, floor: WageFloor, now: Date) {
-  const newFloors = floorsWith(floor);
   const effect = { finishedJobs: 0, topUpCents: 0, liveJobs: 0 };
-  const groups = await groupJobsUnder(db, newFloors, atLocalTime(floor.effectiveFrom, '00:00'));
-  for (const { isFinished, minutes, alike, ...rates } of groups) {
+  for (const { isFinished, minutes, alike, ...rates } of await groupJobsUnder(db, floor)) {
     const owedCents = owedForRise(minutes, rates);
     if (owedCents <= 0) continue;
     effect[isFinished ? 'finishedJobs' : 'liveJobs'] += alike;
     if (isFinished) effect.topUpCents += alike * owedCents;
   }
-  return { ...effect, hiddenOffers: await countNewlyHidden(db, newFloors, now) };
+  return { ...effect, hiddenOffers: await countNewlyHidden(db, floor, now) };
 }
