@@ -21,8 +21,8 @@ export const reports = pgTable(
   (table) => [
     unique('reports_sent_once').on(table.helperId, table.clientId),
     index().on(table.helperId, table.createdAt, table.id),
-    index('reports_unresolved')
-      .on(table.createdAt)
+    index('reports_in_queue_order')
+      .on(sql`(category = 'safety') desc`, table.createdAt)
       .where(sql`status <> 'Resolved'`),
   ]
 );
