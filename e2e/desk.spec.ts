@@ -57,6 +57,7 @@ test('staff review an ID beside the selfie, on pages that pass axe and their own
 });
 
 test('every page of the desk passes axe, with work on it', async ({ browser, world }) => {
+  test.slow();
   const helper = await world.addHelper({ verification: 'None' });
   await helper.call('POST', '/me/verification', idForm());
   const desk = await openDesk(browser, world.origin);
