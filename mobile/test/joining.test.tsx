@@ -106,7 +106,7 @@ test.each([
 
   await act(async () => router.back());
   await tap('Leave');
-  await waitFor(() => expect(screen.queryByLabelText(label)).toBeNull());
+  await waitFor(() => expect(screen.queryAllByLabelText(label).length).toBe(0));
 });
 
 test('a denied camera stops the ID check and links to settings', async () => {
