@@ -48,6 +48,7 @@ export function ListScreen<Data, Row extends { id: string }>(props: ListScreenPr
         contentContainerStyle={{ padding: 16 }}
         refreshControl={useRefreshControl(query.refetch)}
         initialNumToRender={5}
+        maxToRenderPerBatch={5}
         windowSize={7}
       />
     </Screen>
