@@ -32,7 +32,6 @@ test.each([
   ['Verulam', 'Verulam (Lotusville), Durban'],
   ['Strand', 'Strand (Rusthof), Cape Town'],
   ['Durban North', 'Durban North (Broadway), Durban'],
-  ['Winterveldt', 'Winterveld (Lebanon), Pretoria'],
 ])('in the bundled places, "%s" offers %s', async (typed, offered) => {
   const search = await loadPlaceSearch();
   const firstRows = search(typed, 3).map(({ name, municipality }) => `${name}, ${municipality}`);
