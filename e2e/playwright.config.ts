@@ -1,11 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
-const onPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)))
-  .find(existsSync);
+import { findChromium } from '../scripts/steps/programs.js';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -22,7 +16,7 @@ export default defineConfig({
     timezoneId: 'Africa/Johannesburg',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // With neither, Playwright looks for the browser that it installs itself.
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? onPath },
+    // Where there is none, Playwright looks for the browser that it installs itself.
+    launchOptions: { executablePath: findChromium() },
   },
 });

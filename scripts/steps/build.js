@@ -39,15 +39,19 @@ async function precompress(path) {
   writeFileSync(`${file}.gz`, gzipped);
 }
 
+/** `options` go to `expo export`. */
+export const exportWebApp = (options = []) =>
+  withProgress('Building the web app', async () => {
+    await run(`cd mobile && expo export --platform web ${options.join(' ')}`);
+    await Promise.all(filesUnder(webBuild, /\.(png|jpg|webp|woff2)$/).map(precompress));
+  });
+
 /** Does nothing when the build was made from these same sources. */
 export async function buildWebApp() {
   const digest = digestOfWebSources();
   if (existsSync(sourceRecord) && readFileSync(sourceRecord, 'utf8') === digest) return;
-  await withProgress('Building the web app', async () => {
-    await run('npm run -s build:web');
-    await Promise.all(filesUnder(webBuild, /\.(png|jpg|webp|woff2)$/).map(precompress));
-    writeFileSync(sourceRecord, digest);
-  });
+  await exportWebApp();
+  writeFileSync(sourceRecord, digest);
 }
 
 /** One file with core inside it. The libraries stay outside, as the package's dependencies. */

@@ -6,7 +6,7 @@ import { migrationsFolder } from '../package-files';
 import { deriveKey } from '../secrets';
 import type { Connection } from './connection';
 
-export type Mode = 'demo' | 'stand-in' | 'live';
+type Mode = 'demo' | 'stand-in' | 'live';
 
 const migrationLock = 1;
 const oldestPostgres = 15;
