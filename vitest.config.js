@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
 const onDatabases = {
+  // A worker then loads the server and compiles PGlite once, not for each file.
+  isolate: false,
   globalSetup: 'server/test/support/databases.ts',
   testTimeout: 120_000,
   hookTimeout: 120_000,

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
@@ -27,7 +29,8 @@ module.exports = {
   projects: ['android', 'ios'].map(project),
   globalSetup: '<rootDir>/test/support/start-servers.ts',
   globalTeardown: '<rootDir>/test/support/stop-servers.ts',
-  maxWorkers: 2,
+  // Each worker compiles the app for itself, so a second one only pays on spare cores.
+  maxWorkers: Math.min(2, Math.ceil(availableParallelism() / 2)),
   // With an empty cache, the first test also compiles every screen.
   testTimeout: 300_000,
 };

@@ -6,6 +6,8 @@ const tappable = '[role=button],[role=tab],[role=radio],[role=checkbox],[role=li
 /** WCAG AA by axe, which covers 4.5:1 contrast and labels, and 48 px for whatever can be tapped. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // No page has frames, and the other mode opens a second tab for every check.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     .analyze();
   expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual(
