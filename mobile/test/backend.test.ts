@@ -3,10 +3,13 @@ import { meEndpoints } from '@dwj/core/contract/me';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
+import { toFormData } from 'axios';
 import { getItemAsync } from 'expo-secure-store';
+import { createReadStream } from 'node:fs';
 import { Agent, ClientRequest } from 'node:http';
 import { chooseServerOrigin } from '~/config/server-address';
 import { callEndpoint } from '~/services/backend/client';
+import { downloadPhoto } from '~/services/backend/photos';
 import { fitForSaving } from '~/services/backend/saved-cache';
 import { beginSession, endSession, restoreSession, session } from '~/services/backend/session';
 import { userStorage } from '~/services/device/user-storage';
@@ -44,6 +47,20 @@ test('five calls that are refused together share one refresh', async () => {
 
   expect(answers.map(({ radiusKm }) => radiusKm)).toEqual([5, 5, 5, 5, 5]);
   expect(sentTo('/auth/refresh')).toHaveLength(1);
+});
+
+test("a photo is read after a refresh, and a stranger's is refused with its reason", async () => {
+  const [her, stranger] = [await world.addHelper(), await world.addHelper()];
+  const upload = async (helper) => {
+    const photo = createReadStream(`${__dirname}/../../docs/images/offer.png`);
+    return (await helper.call('POST', '/photos', toFormData({ photo }))).url;
+  };
+  const [hers, theirs] = [await upload(her), await upload(stranger)];
+  await beginSession({ ...her.credentials, accessToken: 'expired' });
+
+  // Every JPEG starts with these bytes.
+  expect((await downloadPhoto(hers)).uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  await expect(downloadPhoto(theirs)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a refresh that gets no answer leaves her signed in', async () => {

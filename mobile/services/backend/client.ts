@@ -1,31 +1,19 @@
 import type { AnswerOf, Endpoint, RequestOf } from '@dwj/core/contract/endpoint';
 import { failedWith } from '~/utils/request-failure';
-import { closeSession, replaceAccessToken, session, signedOut } from './session';
-import { apiUrl, send, type CallOptions } from './transport';
+import { closeSession, currentSession, replaceAccessToken, session, signedOut } from './session';
+import { apiUrl, send, type Caller, type CallOptions } from './transport';
 
 export { fillPath } from './transport';
 
-type CallArguments<E extends Endpoint> = keyof RequestOf<E> extends never
-  ? [request?: CallOptions]
-  : [request: (RequestOf<E> | (Omit<RequestOf<E>, 'body'> & { form: FormData })) & CallOptions];
-
-/** Calls the API as the signed-in person. It fails with a RequestFailure. */
-export async function callEndpoint<E extends Endpoint>(
-  endpoint: E,
-  ...[request]: CallArguments<E>
-): Promise<AnswerOf<E>> {
-  const parts = request ?? {};
-  if (endpoint.audience === 'open') return send(endpoint, parts);
-
-  const current = session.get();
-  if (!current) throw signedOut();
+/** Makes a call with her token, and once more with a new one if the first is refused. */
+export async function asSignedIn<Answer>(call: (caller: Caller) => Promise<Answer>) {
+  const current = currentSession();
   const { accessToken } = current.credentials;
-  const sendWith = (token: string) =>
-    send(endpoint, parts, { accessToken: token, known: current.known });
-  const answer = await sendWith(accessToken).catch(async (error: unknown) => {
+  const callWith = (token: string) => call({ accessToken: token, known: current.known });
+  const answer = await callWith(accessToken).catch(async (error: unknown) => {
     if (!failedWith(error, 'signed_out')) throw error;
     const renewed = await replaceAccessToken(current, accessToken);
-    return sendWith(renewed).catch(async (again: unknown) => {
+    return callWith(renewed).catch(async (again: unknown) => {
       if (failedWith(again, 'signed_out') && session.get() === current) await closeSession();
       throw again;
     });
@@ -35,15 +23,17 @@ export async function callEndpoint<E extends Endpoint>(
   return answer;
 }
 
-/**
- * For sockets and images, which cannot see a 401. Pass the token that the server turned away, if
- * any: that forces a refresh, and signs her out if her sign-in has ended.
- */
-export async function freshAccessToken(refused?: string) {
-  const current = session.get();
-  if (!current) throw signedOut();
-  const { accessToken } = current.credentials;
-  return accessToken === refused ? replaceAccessToken(current, refused) : accessToken;
+type CallArguments<E extends Endpoint> = keyof RequestOf<E> extends never
+  ? [request?: CallOptions]
+  : [request: (RequestOf<E> | (Omit<RequestOf<E>, 'body'> & { form: FormData })) & CallOptions];
+
+/** Calls the API as the signed-in person. It fails with a RequestFailure. */
+export function callEndpoint<E extends Endpoint>(
+  endpoint: E,
+  ...[request]: CallArguments<E>
+): Promise<AnswerOf<E>> {
+  const call = (caller?: Caller) => send(endpoint, request ?? {}, caller);
+  return endpoint.audience === 'open' ? call() : asSignedIn(call);
 }
 
 export const socketUrl = (path: string) => apiUrl.replace(/^http/i, 'ws') + path;

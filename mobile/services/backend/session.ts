@@ -23,6 +23,12 @@ export const signedInRole = (): Role | null => session.get()?.credentials.role ?
 
 export const signedOut = () => new RequestFailure('signed_out', 401);
 
+export function currentSession() {
+  const current = session.get();
+  if (!current) throw signedOut();
+  return current;
+}
+
 async function open(credentials: Credentials) {
   session.get()?.stopSaving();
   openUserStorage();

@@ -2,7 +2,8 @@ import { socketBeatSeconds, socketProtocol } from '@dwj/core/contract/live';
 import { meEndpoints } from '@dwj/core/contract/me';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { z } from 'zod';
-import { callEndpoint, freshAccessToken, socketUrl } from './client';
+import { callEndpoint, socketUrl } from './client';
+import { currentSession } from './session';
 
 const handshakeMs = 15_000;
 const longestSilenceMs = (socketBeatSeconds + 15) * 1000;
@@ -89,7 +90,7 @@ export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
   async function usableToken() {
     if (tokenInDoubt) await callEndpoint(meEndpoints.read);
     tokenInDoubt = false;
-    return freshAccessToken();
+    return currentSession().credentials.accessToken;
   }
 
   function connect() {

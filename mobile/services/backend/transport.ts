@@ -4,9 +4,10 @@ import {
   type AnswerOf,
   type Endpoint,
 } from '@dwj/core/contract/endpoint';
+import { photoDownload } from '@dwj/core/contract/photos';
 import { refusalBody } from '@dwj/core/contract/refusals';
 import { onlineManager } from '@tanstack/react-query';
-import { create, isAxiosError, type AxiosResponse } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { serverOrigin } from '~/config/server-address';
 import { RequestFailure } from '~/utils/request-failure';
@@ -16,7 +17,7 @@ import { noteServerTime } from './server-time';
 export const apiUrl = serverOrigin + apiPrefix;
 
 const timeoutMs = 15_000;
-const uploadTimeoutMs = 120_000;
+const photoTimeoutMs = 120_000;
 
 // Expo's fetch cannot send a file by its uri, and reports no upload progress.
 const http = create({ baseURL: apiUrl, adapter: ['xhr', 'http'] });
@@ -52,7 +53,21 @@ function toFailure({ status, data, headers }: AxiosResponse<unknown>) {
   return new RequestFailure(refusal.code, status, details);
 }
 
-type Caller = { accessToken: string; known: KnownAnswers };
+/** Gives any answer, whatever its status, and fails with a RequestFailure when none comes. */
+async function exchange<Data>(request: AxiosRequestConfig) {
+  if (!onlineManager.isOnline()) throw new RequestFailure('offline');
+  const response = await http.request<Data>(request).catch((error: unknown) => {
+    if (!isAxiosError<Data>(error)) throw error;
+    if (error.response) return error.response;
+    throw new RequestFailure(error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
+  });
+  noteServerTime(response.headers[serverTimeHeader]);
+  return response;
+}
+
+export type Caller = { accessToken: string; known: KnownAnswers };
+
+const bearer = (caller?: Caller) => caller && `Bearer ${caller.accessToken}`;
 
 /** One call, with no thought of who is signed in. It fails only with a RequestFailure. */
 export async function send<E extends Endpoint>(
@@ -60,32 +75,39 @@ export async function send<E extends Endpoint>(
   { params, query, body, form, onProgress }: RequestParts & CallOptions,
   caller?: Caller
 ): Promise<AnswerOf<E>> {
-  if (!onlineManager.isOnline()) throw new RequestFailure('offline');
   const url = http.getUri({ url: fillPath(endpoint.path, params), params: query });
   const known = endpoint.method === 'GET' ? caller?.known : undefined;
   const last = known?.find(url);
-  const response = await http
-    .request<AnswerOf<E>>({
-      method: endpoint.method,
-      url,
-      data: form ?? body,
-      timeout: form ? uploadTimeoutMs : timeoutMs,
-      headers: {
-        Authorization: caller && `Bearer ${caller.accessToken}`,
-        'If-None-Match': last?.etag,
-        // Left unset, axios calls both a phone's FormData and an empty body "urlencoded".
-        'Content-Type': form ? 'multipart/form-data' : body !== undefined && 'application/json',
-      },
-      onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),
-    })
-    .catch((error: unknown) => {
-      if (!isAxiosError<AnswerOf<E>>(error)) throw error;
-      if (error.response) return error.response;
-      throw new RequestFailure(error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
-    });
-  noteServerTime(response.headers[serverTimeHeader]);
+  const response = await exchange<AnswerOf<E>>({
+    method: endpoint.method,
+    url,
+    data: form ?? body,
+    timeout: form ? photoTimeoutMs : timeoutMs,
+    headers: {
+      Authorization: bearer(caller),
+      'If-None-Match': last?.etag,
+      // Left unset, axios calls both a phone's FormData and an empty body "urlencoded".
+      'Content-Type': form ? 'multipart/form-data' : body !== undefined && 'application/json',
+    },
+    onUploadProgress: onProgress && ((event) => onProgress(event.progress ?? 0)),
+  });
   if (response.status === 304 && last) return last.answer as AnswerOf<E>;
   if (response.status >= 300 || typeof response.data !== 'object') throw toFailure(response);
   known?.keep(url, response.headers.etag, response.data);
   return response.data;
+}
+
+/** `path` is a photo's address as the server gave it. */
+export async function receivePhoto(path: string, caller: Caller) {
+  const response = await exchange<ArrayBuffer>({
+    url: serverOrigin + path,
+    responseType: 'arraybuffer',
+    timeout: photoTimeoutMs,
+    headers: { Authorization: bearer(caller) },
+  });
+  const bytes = new Uint8Array(response.data);
+  const type = String(response.headers['content-type']);
+  if (type === photoDownload.produces) return bytes;
+  const data: unknown = type.includes('json') && JSON.parse(new TextDecoder().decode(bytes));
+  throw toFailure({ ...response, data });
 }
