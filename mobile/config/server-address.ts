@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
-import { releaseOrigin } from './release-origin';
+import { releaseOrigin, tidyOrigin } from './origin-setting';
 
 const demoPort = 3000;
 
 export function chooseServerOrigin(setting: string | undefined, developing: boolean) {
   if (!developing) return releaseOrigin(setting);
   const computer = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return setting?.trim().replace(/\/+$/, '') || `http://${computer}:${demoPort}`;
+  return tidyOrigin(setting) || `http://${computer}:${demoPort}`;
 }
 
 export const serverOrigin = chooseServerOrigin(process.env.EXPO_PUBLIC_API_URL, __DEV__);

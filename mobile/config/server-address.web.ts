@@ -1,2 +1,3 @@
-export const serverOrigin =
-  process.env.EXPO_PUBLIC_API_URL?.trim().replace(/\/+$/, '') || window.location.origin;
+import { tidyOrigin } from './origin-setting';
+
+export const serverOrigin = tidyOrigin(process.env.EXPO_PUBLIC_API_URL) || window.location.origin;

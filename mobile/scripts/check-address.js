@@ -1,4 +1,4 @@
-const { releaseOrigin } = require('../config/release-origin');
+const { releaseOrigin } = require('../config/origin-setting');
 
 /**
  * Stops a release bundle for phones whose app would stop at launch. Gradle and Xcode bundle with
