@@ -55,7 +55,7 @@ function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: bo
         note={edited ? undefined : filledIn}
         onSubmit={save.run}
       />
-      <LeaveSheet guard={guard} message={t('hours.leave.message')} />
+      <LeaveSheet guard={guard} message={t('hours.staysAsItWas')} />
     </>
   );
 }

@@ -7,7 +7,7 @@ export function PhotoProblemBanner({ problem }: { problem?: PhotoProblem }) {
   const { t } = useTranslation();
   if (!problem) return null;
   // A browser never denies its file chooser, so this link shows only on a phone.
-  const settings = { label: t('joining.photo.openSettings'), onPress: () => void openSettings() };
+  const settings = { label: t('common.openSettings'), onPress: () => void openSettings() };
   return (
     <Banner
       tone="danger"

@@ -8,9 +8,9 @@ export function LeaveSheet({ guard, message }: { guard: LeaveGuard; message?: st
     <ConfirmSheet
       danger
       open={guard.asking}
-      title={t('hours.leave.question')}
+      title={t('common.leaveUnsaved')}
       message={message}
-      confirmLabel={t('hours.leave.confirm')}
+      confirmLabel={t('common.leave')}
       onConfirm={guard.leave}
       onClose={guard.stay}
     />

@@ -33,9 +33,5 @@ export default {
   },
   filledRadius: 'Ons het jou afstand na {{km}} km verander. Stoor om die aanbiedinge te sien.',
   filledDay: 'Ons het {{day}} na {{times}} verander. Stoor om die aanbiedinge te sien.',
-  leave: {
-    question: 'Gaan uit sonder om te stoor?',
-    message: 'Jou ure en afstand bly soos hulle was.',
-    confirm: 'Gaan uit',
-  },
+  staysAsItWas: 'Jou ure en afstand bly soos hulle was.',
 } satisfies Words<typeof english>;

@@ -29,7 +29,6 @@ export default {
   photo: {
     cameraDenied:
       'Hierdie app mag nie die kamera gebruik nie. Laat dit toe in jou foon se instellings.',
-    openSettings: 'Maak instellings oop',
     notAPhoto: 'Dit is nie ’n foto nie, of dit is beskadig. Probeer ’n ander een.',
     tooBig: 'Daardie foto is te groot. Gebruik een onder 5 MB en 25 megapixels.',
   },

@@ -30,9 +30,5 @@ export default {
   },
   filledRadius: 'We changed your distance to {{km}} km. Save to see the offers.',
   filledDay: 'We changed {{day}} to {{times}}. Save to see the offers.',
-  leave: {
-    question: 'Leave without saving?',
-    message: 'Your hours and distance will stay as they were.',
-    confirm: 'Leave',
-  },
+  staysAsItWas: 'Your hours and distance will stay as they were.',
 };

@@ -33,9 +33,5 @@ export default {
   },
   filledRadius: 'Sitshintshe umgama wakho waba yi-{{km}} km. Gcina ukuze ubone amathuba.',
   filledDay: 'Sitshintshe {{day}} kwaba ngu-{{times}}. Gcina ukuze ubone amathuba.',
-  leave: {
-    question: 'Uphuma ungagcinanga?',
-    message: 'Iiyure nomgama wakho ziya kuhlala njengoko bezinjalo.',
-    confirm: 'Phuma',
-  },
+  staysAsItWas: 'Iiyure nomgama wakho ziya kuhlala njengoko bezinjalo.',
 } satisfies Words<typeof english>;

@@ -29,7 +29,6 @@ export default {
   photo: {
     cameraDenied:
       'Le app ayivumelekanga ukusebenzisa ikhamera. Yivumele kwiisetingi zefowuni yakho.',
-    openSettings: 'Vula iisetingi',
     notAPhoto: 'Leyo asiyofoto, okanye yonakele. Zama enye.',
     tooBig: 'Loo foto inkulu kakhulu. Sebenzisa engaphantsi kwe-5 MB nee-megapixel ezingama-25.',
   },

@@ -33,9 +33,5 @@ export default {
   },
   filledRadius: 'Sishintshe ibanga lakho laba ngu-{{km}} km. Londoloza ukuze ubone amathuba.',
   filledDay: 'Sishintshe {{day}} kwaba ngu-{{times}}. Londoloza ukuze ubone amathuba.',
-  leave: {
-    question: 'Uphuma ungalondolozile?',
-    message: 'Amahora nebanga lakho kuzohlala kunjengoba bekunjalo.',
-    confirm: 'Phuma',
-  },
+  staysAsItWas: 'Amahora nebanga lakho kuzohlala kunjengoba bekunjalo.',
 } satisfies Words<typeof english>;

@@ -29,7 +29,6 @@ export default {
   photo: {
     cameraDenied:
       'Le app ayivunyelwe ukusebenzisa ikhamera. Yivumele ezilungiselelweni zefoni yakho.',
-    openSettings: 'Vula izilungiselelo',
     notAPhoto: 'Leso akusona isithombe, noma sonakele. Zama esinye.',
     tooBig:
       'Leso sithombe sikhulu kakhulu. Sebenzisa esingaphansi kuka-5 MB nama-megapixel angu-25.',

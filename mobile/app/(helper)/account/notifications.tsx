@@ -7,7 +7,7 @@ import { useNotifications } from '~/hooks/useNotifications';
 export default function NotificationsRoute() {
   const { t } = useTranslation();
   const { ready, wanted, setWanted, permission, ask } = useNotifications();
-  const allow = t(permission === 'denied' ? 'joining.photo.openSettings' : 'settings.allow');
+  const allow = t(permission === 'denied' ? 'common.openSettings' : 'settings.allow');
   return (
     <Screen title={t('account.menu.notifications')}>
       {ready && <CheckRow label={t('settings.notifyMe')} checked={wanted} onChange={setWanted} />}
