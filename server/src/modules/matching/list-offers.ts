@@ -1,4 +1,4 @@
-import { type Cursor } from '@dwj/core/contract/fields';
+import type { Cursor } from '@dwj/core/contract/fields';
 import { offersPerPage } from '@dwj/core/contract/offers';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
