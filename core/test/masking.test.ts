@@ -20,6 +20,10 @@ describe('masking phone numbers', () => {
     '082\u200b123\u200b4567',
     '82 123 4567',
     '+263 77 123 4567',
+    '00263771234567',
+    '00266 5812 3456',
+    '08, 21, 23, 45, 67',
+    '0, 8, 2, 1, 2, 3, 4, 5, 6, 7',
   ])('%j is hidden, and the words around it stay', (number) => {
     expect(maskPhoneNumbers(`Call ${number} ok?`)).toBe(`Call ${phoneMask} ok?`);
   });
@@ -42,6 +46,12 @@ describe('masking phone numbers', () => {
     '10111',
     'Unit 27, 1234 Main Road, 2196',
     'No 12, room 3',
+    'Prepaid token 0712 3456 7890 1234 5678',
+    'meter 07123456789',
+    'account 00123456789',
+    '0800-1200, 1300-1600',
+    'Fridays 01, 08, 15, 22, 29 Jan',
+    'Wednesdays 27, 3, 10, 17, 24, 31',
   ])('%j is kept', (text) => {
     expect(maskPhoneNumbers(text)).toBe(text);
   });
