@@ -56,6 +56,8 @@ describe('job chat', () => {
     expect(await numbers('?before=21')).toEqual(upTo(20));
     expect(await numbers('?after=0')).toEqual(upTo(100));
     expect(await numbers('?after=118')).toEqual([119, 120]);
+    expect(await numbers('?after=118&before=')).toEqual([119, 120]);
+    expect(await numbers('?after=&before=')).toEqual(upTo(120).slice(20));
     expect(await numbers('?after=2147483647')).toEqual([]);
     expect(await numbers('?before=0')).toEqual([]);
     expect(await outcome(helper.get(`/jobs/${job.id}/messages?after=x`))).toBe('400 bad_input');

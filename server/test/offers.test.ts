@@ -133,13 +133,24 @@ describe('posting', () => {
     expect(await outcome(helper.post(`/offers/${postedEarly.id}/accept`))).toBe('409 offer_gone');
   });
 
+  test.each(['03:00Z', '05:00+02:00', '05:00:00+0200', '03:00:00.000000Z '])(
+    'a start at %j is 05:00 in South Africa',
+    async (time) => {
+      const body = { ...offerBody(monday('05:00', '09:00')), startAt: `2027-01-11T${time}` };
+      const { id } = await ok(server.household.post('/household/offers', body));
+      const { startAt } = await ok((await server.addHelper()).get(`/offers/${id}`));
+      expect(startAt).toBe('2027-01-11T03:00:00.000Z');
+    }
+  );
+
   test.each([
     ['transportCents', { transportCents: -1 }],
     ['hourlyRateCents', { hourlyRateCents: 35.5 }],
     ['endAt', monday('08:00', '08:00')],
     ['midnight', { startAt: sast('2027-01-11 22:00') }],
     ['expiresAt', { expiresAt: sast('2027-01-11 08:01') }],
-    ['startAt', { startAt: '2027-01-11T08:00:00' }],
+    ['startAt: Must be an ISO 8601 time', { startAt: '2027-01-11T08:00:00' }],
+    ['startAt: Must be an ISO 8601 time', { startAt: '2027-02-30T08:00Z' }],
     ['whole minute', { startAt: sast('2027-01-11 08:00:30') }],
     ['South Africa', { jobLat: 0, jobLng: 0 }],
     ['address', { address: 'a\u0000b' }],
@@ -225,7 +236,9 @@ describe('her settings', () => {
     expect((await helper.get('/offers/7')).body.message).toBe('id: Must be a UUID');
     expect((await helper.get('/offers?cursor=next')).body.message).toMatch(/^cursor: /);
     expect(await outcome(helper.get('/offers/%E0%A4'))).toBe('400 bad_input');
-    expect(await outcome(helper.get(`/offers/${crypto.randomUUID()}`))).toBe('404 not_found');
+    for (const unknown of [crypto.randomUUID(), '11111111-1111-1111-1111-111111111111']) {
+      expect(await outcome(helper.get(`/offers/${unknown}`))).toBe('404 not_found');
+    }
     expect(await outcome(helper.put('/me/radius', { padding: 'x'.repeat(40_000) }))).toBe(
       '413 too_large'
     );

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { normalisePhone } from '../rules/phone';
 import { isInSouthAfrica } from '../rules/south-africa';
 
-export const id = z.uuid('Must be a UUID');
+export const id = z.guid('Must be a UUID');
 export const idParams = z.object({ id });
 
 /** The answer of a call that has nothing to tell. */
@@ -11,8 +11,13 @@ export const done = z.object({});
 /** An instant in an answer. The server wrote it, so its form is not checked again. */
 export const instant = z.string().meta({ format: 'date-time' });
 
-export const instantInput = z.iso
-  .datetime({ offset: true, error: 'Must be an ISO 8601 time with its offset' })
+const withSeconds = z.iso.datetime({ offset: true });
+const withoutSeconds = z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute });
+
+export const instantInput = instant
+  // Many libraries write the offset as +0200.
+  .overwrite((typed) => typed.trim().replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.union([withSeconds, withoutSeconds], 'Must be an ISO 8601 time with its offset'))
   .transform((typed) => new Date(typed))
   .refine((date) => date.getUTCFullYear() >= 2000 && date.getUTCFullYear() < 2200, {
     error: 'Must be between the years 2000 and 2199',
@@ -68,10 +73,10 @@ export type Cursor = z.output<typeof cursor>;
 
 export const toCursor = (at: Date | string, rowId: string) => `${new Date(at).getTime()}_${rowId}`;
 
-export const pageQuery = z.object({
-  cursor: z
-    .string()
-    .transform((typed) => typed || undefined)
-    .pipe(cursor.optional())
-    .optional(),
-});
+/** In a query string, a field with no value counts as left out. */
+export const optionalInQuery = <Field extends z.ZodType>(field: Field) =>
+  z
+    .preprocess((typed: z.input<Field>) => (typed === '' ? undefined : typed), field.optional())
+    .optional();
+
+export const pageQuery = z.object({ cursor: optionalInQuery(cursor) });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from './endpoint';
-import { done, id, idParams, instant, text } from './fields';
+import { done, id, idParams, instant, optionalInQuery, text } from './fields';
 import { photoDownload, photoFile, photoUpload } from './photos';
 import { refusalBody } from './refusals';
 import { reportStatuses } from './reports';
@@ -49,7 +49,10 @@ export const typedSeq = z.coerce
   .max(2 ** 31 - 1);
 
 /** With neither, the newest page. */
-export const messageRange = z.object({ after: typedSeq.optional(), before: typedSeq.optional() });
+export const messageRange = z.object({
+  after: optionalInQuery(typedSeq),
+  before: optionalInQuery(typedSeq),
+});
 export type MessageRange = z.output<typeof messageRange>;
 
 const messagePage = z.object({
