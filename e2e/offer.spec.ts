@@ -8,6 +8,7 @@ import {
   useLargeText,
 } from './support/fixtures';
 import { offerPage } from './support/offer-page';
+import { offersPage } from './support/offers-page';
 
 // Asking for the helper signs her in.
 test.beforeEach(({ helper }) => void helper);
@@ -182,4 +183,23 @@ test.describe('on a phone in Los Angeles whose clock is 3 hours fast', () => {
     await button('Back to offers').click();
     await expect(page.getByRole('tab', { name: 'Offers' })).toBeVisible();
   });
+});
+
+test('the countdown rights itself when the phone’s clock is set while she looks', async ({
+  page,
+  world,
+}) => {
+  await page.clock.install({ time: startOfTest });
+  await world.postOffer({ expiresAt: january(8, '12:00') });
+  const { text, accept } = offerPage(page);
+  const list = offersPage(page);
+  await list.openLive();
+  await list.card('Rosebank').click();
+  await page.waitForLoadState('networkidle');
+
+  const asked = page.waitForResponse('**/api/me');
+  await page.clock.setSystemTime(january(8, '13:00'));
+  await asked;
+  await expect(text('2 h left to answer')).toBeVisible();
+  await expect(accept).toBeEnabled();
 });

@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, View } from 'react-native';
-import { useConnection } from '~/hooks/useConnection';
+import { useConnection, useServerReached } from '~/hooks/useConnection';
 import { IconButton } from './ActionButton';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -63,15 +63,16 @@ function BackKey({ onBack }: { onBack: () => void }) {
 function ConnectionSign() {
   const { t } = useTranslation();
   const { online } = useConnection();
+  const connected = useServerReached() && online;
   return (
     <View
       accessible
       role="img"
-      aria-label={t(online ? 'common.connected' : 'common.notConnected')}
+      aria-label={t(connected ? 'common.connected' : 'common.notConnected')}
       className="p-3">
       <Icon
-        name={online ? 'cloud-check-outline' : 'cloud-off-outline'}
-        tone={online ? 'success' : 'warning'}
+        name={connected ? 'cloud-check-outline' : 'cloud-off-outline'}
+        tone={connected ? 'success' : 'warning'}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import { observable } from '~/utils/observable';
 
 const key = 'clock-offset';
 const jitterMs = 1500;
+const lookEveryMs = 2000;
 
 /** How far the server's clock is ahead of the phone's, which may be hours wrong. */
 export const clockOffset = observable(0);
@@ -15,6 +16,18 @@ export function noteServerTime(header: unknown) {
   clockOffset.set(offset);
   // Kept so that countdowns are right after a restart with no signal.
   AsyncStorage.setItem(key, String(offset)).catch(console.warn);
+}
+
+/** Calls back when the phone's clock is set, or the phone has slept. Gives the way to stop. */
+export function watchForClockJumps(onJump: () => void) {
+  const readDrift = () => Date.now() - performance.now();
+  let drift = readDrift();
+  const timer = setInterval(() => {
+    const before = drift;
+    drift = readDrift();
+    if (Math.abs(drift - before) >= jitterMs) onJump();
+  }, lookEveryMs);
+  return () => clearInterval(timer);
 }
 
 export async function restoreServerTime() {

@@ -4,6 +4,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { callEndpoint, socketUrl } from './client';
 import { currentSession } from './session';
+import { serverReached } from './transport';
 
 const handshakeMs = 15_000;
 const longestSilenceMs = (socketBeatSeconds + 15) * 1000;
@@ -19,6 +20,8 @@ type SocketOptions<Event> = {
   onEvent: (event: Event) => void;
   /** Called on every opening and drop. Anything sent before an opening was missed. */
   onConnection: (open: boolean) => void;
+  /** Called whenever a try finds no server, as when her data has run out. */
+  onUnreachable?: () => void;
 };
 
 /** Up to half is taken off at random, so that phones do not all return at once after a restart. */
@@ -35,7 +38,7 @@ function parseFrame(data: unknown): unknown {
 
 /** Keeps a signed-in socket open until `close`, through drops, silence and expired tokens. */
 export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
-  const { path, events, onEvent, onConnection } = options;
+  const { path, events, onEvent, onConnection, onUnreachable } = options;
   let state: 'waiting' | 'connecting' | 'open' | 'closed' = 'waiting';
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -78,6 +81,7 @@ export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
     };
     socket.onmessage = ({ data }) => {
       after(longestSilenceMs, drop);
+      serverReached.set(true);
       const frame = events.safeParse(parseFrame(data));
       if (frame.success) onEvent(frame.data);
     };
@@ -99,7 +103,11 @@ export function keepSocketOpen<Event>(options: SocketOptions<Event>) {
     state = 'connecting';
     usableToken()
       .then((token) => state === 'connecting' && dial(token))
-      .catch(() => state === 'connecting' && drop(longestWaitMs.unreachable));
+      .catch(() => {
+        if (state !== 'connecting') return;
+        drop(longestWaitMs.unreachable);
+        onUnreachable?.();
+      });
   }
 
   const subscriptions = [

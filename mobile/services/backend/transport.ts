@@ -10,6 +10,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { serverOrigin } from '~/config/server-address';
+import { observable } from '~/utils/observable';
 import { RequestFailure } from '~/utils/request-failure';
 import type { KnownAnswers } from './known-answers';
 import { noteServerTime } from './server-time';
@@ -53,14 +54,19 @@ function toFailure({ status, data, headers }: AxiosResponse<unknown>) {
   return new RequestFailure(refusal.code, status, details);
 }
 
+/** Whether the last call was answered by our server. A phone with no data still has a network. */
+export const serverReached = observable(true);
+
 /** Gives any answer, whatever its status, and fails with a RequestFailure when none comes. */
 async function exchange<Data>(request: AxiosRequestConfig) {
   if (!onlineManager.isOnline()) throw new RequestFailure('offline');
   const response = await http.request<Data>(request).catch((error: unknown) => {
     if (!isAxiosError<Data>(error)) throw error;
     if (error.response) return error.response;
+    serverReached.set(false);
     throw new RequestFailure(error.code === 'ECONNABORTED' ? 'timeout' : 'unreachable');
   });
+  serverReached.set(serverTimeHeader in response.headers);
   noteServerTime(response.headers[serverTimeHeader]);
   return response;
 }

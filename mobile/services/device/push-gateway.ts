@@ -7,6 +7,7 @@ import {
 } from '@dwj/core/contract/live';
 import { minuteMs } from '@dwj/core/rules/local-time';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { watchForClockJumps } from '../backend/server-time';
 import { keepSocketOpen } from '../backend/socket';
 
 /** "missed" means that news of these topics may have gone unheard, so they must be read again. */
@@ -35,11 +36,11 @@ function createLocalGateway(): PushGateway {
     let poller: ReturnType<typeof setInterval> | undefined;
     let polls = 0;
 
-    function poll() {
-      if (!onlineManager.isOnline() || !focusManager.isFocused()) return;
-      polls += 1;
-      deliver({ type: 'missed', topics: polls % pollsPerFullRead ? ['offers'] : staleTopics });
+    function readAgain(topics: readonly StaleTopic[]) {
+      if (onlineManager.isOnline() && focusManager.isFocused()) deliver({ type: 'missed', topics });
     }
+
+    const poll = () => readAgain(++polls % pollsPerFullRead ? ['offers'] : staleTopics);
 
     function onConnection(open: boolean) {
       clearInterval(poller);
@@ -53,8 +54,13 @@ function createLocalGateway(): PushGateway {
       events: liveEvent,
       onEvent: (event) => event.type !== 'beat' && deliver(event),
       onConnection,
+      // The read fails too, and so her list stops looking live.
+      onUnreachable: () => readAgain(['offers']),
     });
+    // Any answer carries the server's time, which puts her countdowns right.
+    const stopWatchingClock = watchForClockJumps(() => readAgain(['me']));
     return () => {
+      stopWatchingClock();
       socket.close();
       clearInterval(poller);
     };
