@@ -86,6 +86,8 @@ test('a double tap on Accept does not answer the question that opens under her f
   await expect(accept).toBeEnabled();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await accept.dblclick();
+  await page.clock.runFor(600);
+  await confirm.click({ force: true });
   await page.clock.resume();
   await expect(confirm).toBeEnabled();
   expect((await helper.call('GET', '/jobs')).jobs).toEqual([]);

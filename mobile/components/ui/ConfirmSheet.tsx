@@ -16,7 +16,8 @@ type ConfirmSheetProps = SheetProps & {
   disabled?: boolean;
 };
 
-const doubleTapMs = 400;
+// On a slow phone she taps again well after a quick double tap would have ended.
+const doubleTapMs = 800;
 
 /** "Yes" appears where she has just tapped, so the second half of a double tap must not count. */
 function Answers({ lesser, main }: ComponentProps<typeof ButtonPair>) {
