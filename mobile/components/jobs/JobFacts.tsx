@@ -2,6 +2,7 @@ import { isCancelled, type Job } from '@dwj/core/contract/jobs';
 import { minutesBetween } from '@dwj/core/rules/local-time';
 import { workPay } from '@dwj/core/rules/pay';
 import { useTranslation } from 'react-i18next';
+import { TaskList } from '~/components/offer/TaskList';
 import { AmountLine } from '~/components/ui/Amount';
 import { Card } from '~/components/ui/Card';
 import { FactRow } from '~/components/ui/MenuRow';
@@ -27,7 +28,9 @@ export function JobFacts({ job }: { job: Job }) {
         title={format.dateAndHours(job.startAt, job.endAt)}
         detail={clocked.filter(Boolean).join(' · ') || undefined}
       />
-      <FactRow icon="home-outline" title={job.householdFirstName} detail={job.tasks.join(' · ')} />
+      <FactRow icon="home-outline" title={job.householdFirstName}>
+        <TaskList tasks={job.tasks} />
+      </FactRow>
       {!isCancelled(job.state) && (
         <Card testID="job-pay" className="gap-1">
           <AmountLine strong label={t('jobs.agreedPay')} cents={job.totalCents} tone="success" />

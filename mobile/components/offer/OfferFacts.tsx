@@ -5,6 +5,7 @@ import { FactRow } from '~/components/ui/MenuRow';
 import { Text } from '~/components/ui/Text';
 import { useFormat } from '~/hooks/useFormat';
 import type { JobAround } from '~/utils/day-fit';
+import { TaskList } from './TaskList';
 import { TightDayWarnings } from './TightDayWarnings';
 
 /** `day` and `hold` are undefined until her jobs and wallet are known, and nothing is claimed. */
@@ -56,7 +57,7 @@ export function HouseholdFacts({ offer }: { offer: Offer }) {
         icon="home-outline"
         title={offer.householdFirstName}
         detail={rating ? t('offer.rating', { rating }) : t('offer.newHousehold')}>
-        <Text>{offer.tasks.join(' · ')}</Text>
+        <TaskList tasks={offer.tasks} />
       </FactRow>
     </>
   );

@@ -47,7 +47,12 @@ export const OfferCard = memo(function OfferCard(props: OfferCardProps) {
           <Text variant="subheading" tone={ink} className="max-w-full">
             {offer.suburb}
           </Text>
-          <Amount cents={offer.totalCents} variant="heading" tone={stale ? 'muted' : 'success'} />
+          <Amount
+            cents={offer.totalCents}
+            variant="heading"
+            tone={stale ? 'muted' : 'success'}
+            className="ml-auto"
+          />
         </View>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text tone={ink} className="max-w-full">

@@ -19,7 +19,7 @@ export function Sheet({ open, title, onClose, children }: SheetProps) {
   return (
     <SheetSurface title={title} onClose={onClose}>
       <View className="flex-row items-center pl-4 pr-1 pt-2">
-        <Text role="heading" variant="heading" className="flex-1">
+        <Text role="heading" variant="heading" className="flex-1 py-2">
           {title}
         </Text>
         <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
