@@ -69,6 +69,59 @@ test('no card moves under her finger', async ({ page, context, world, helper: _ 
   await expect(screen.text('Offer no longer available')).toBeHidden();
 });
 
+test('no hint moves under her finger, and one whose offer has gone says so', async ({
+  page,
+  context,
+  world,
+  helper: _,
+}) => {
+  const raised = await recordNotifications(page);
+  await world.postOffer();
+  const farther = await world.postOffer({ suburb: 'Farther', ...kmFromHome(8.5) });
+  const screen = offersPage(page);
+  await screen.openLive();
+  const hint = screen.button(/1 more within 9 km/);
+  const place = await hint.boundingBox();
+  const touch = await context.newCDPSession(page);
+  await touch.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 100, y: (place?.y ?? 0) + 30 }],
+  });
+  await world.postOffer({ suburb: 'Later', ...morningOf(12) });
+  await expect.poll(raised).toHaveLength(1);
+  expect(await hint.boundingBox()).toEqual(place);
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await screen.expectSuburbs(['Rosebank', 'Later']);
+
+  await world.withdraw(farther.id);
+  await hint.click();
+  await expect(screen.text('Those offers are no longer available.')).toBeVisible();
+  await screen.button('Go back').click();
+  await screen.expectSuburbs(['Rosebank', 'Later']);
+  await expect(hint).toBeHidden();
+});
+
+test('when her data runs out, the list stops looking live until it is back', async ({
+  page,
+  world,
+  helper: _,
+}) => {
+  await world.postOffer();
+  let live;
+  await page.routeWebSocket('**/api/live', (socket) => void (live = socket));
+  const screen = offersPage(page);
+  await screen.openLive();
+
+  await page.route('**/api/**', (route) => route.abort());
+  await live.close();
+  await expect(screen.text('Could not update')).toBeVisible();
+  await expect(page.getByLabel('Not connected')).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(screen.text('Could not update')).toBeHidden();
+  await expect(page.getByLabel('Connected', { exact: true })).toBeVisible();
+});
+
 test('a long list loads page by page, and keeps her place when an offer arrives above', async ({
   page,
   world,

@@ -4,6 +4,7 @@ import { minuteMs } from '@dwj/core/rules/local-time';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { callEndpoint } from '~/services/backend/client';
 import { useFreshness } from './useFreshness';
+import { hintsKey } from './useOfferHints';
 
 export const chartKey = ['offers', 'chart'];
 
@@ -17,7 +18,11 @@ export type OfferChart = {
 export function useOfferChart(availability: Block[], enabled: boolean): OfferChart | undefined {
   const query = useQuery({
     queryKey: [...chartKey, availability],
-    queryFn: () => callEndpoint(offerEndpoints.chart, { body: { availability } }),
+    queryFn({ client }) {
+      // Back on her list, a hint must not contradict what she has just seen here.
+      void client.invalidateQueries({ queryKey: hintsKey, refetchType: 'none' });
+      return callEndpoint(offerEndpoints.chart, { body: { availability } });
+    },
     enabled,
     placeholderData: keepPreviousData,
     // The socket tells only of offers that already match her.

@@ -1,12 +1,17 @@
 import type { Offer } from '@dwj/core/contract/offers';
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { Ordered } from '~/utils/offer-order';
 import { nextRows } from '~/utils/steady-rows';
 
 /** Long enough to read that an offer has gone. */
 const farewellMs = 2500;
 
 /** Her offers as rows that keep still through `pinnedThrough`. See nextRows. */
-export function useSteadyRows(offers: Offer[] | undefined, pinnedThrough?: Offer, unseen = false) {
+export function useSteadyRows(
+  offers: Offer[] | undefined,
+  pinnedThrough?: Ordered,
+  unseen = false
+) {
   const inputs = { offers, pinnedThrough, unseen };
   const [state, setState] = useState(() => ({
     ...inputs,

@@ -3,7 +3,9 @@ import type { Offer } from '@dwj/core/contract/offers';
 import { toMs, type Instant } from '@dwj/core/rules/local-time';
 
 export type OfferPage = { offers: Offer[]; nextCursor: string | null };
-type Ordered = { startAt: Instant; id: string };
+export type Ordered = { startAt: Instant; id: string };
+
+export const afterEveryOffer: Ordered = { startAt: '9999-01-01', id: '' };
 
 /** The server's order: by start time, then id. */
 export const compareOffers = (a: Ordered, b: Ordered) =>

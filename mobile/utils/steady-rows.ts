@@ -1,5 +1,5 @@
 import type { Offer } from '@dwj/core/contract/offers';
-import { compareOffers } from './offer-order';
+import { compareOffers, type Ordered } from './offer-order';
 
 /** A row that is `gone` keeps the place of an offer that has left her list. */
 export type OfferRow = { offer: Offer; gone: boolean };
@@ -12,7 +12,7 @@ export type OfferRow = { offer: Offer; gone: boolean };
 export function nextRows(
   drawn: readonly OfferRow[],
   offers: readonly Offer[],
-  { pinnedThrough, sweep }: { pinnedThrough?: Offer; sweep?: boolean }
+  { pinnedThrough, sweep }: { pinnedThrough?: Ordered; sweep?: boolean }
 ) {
   const listed = new Set(offers.map(({ id }) => id));
   const hasRow = new Set(drawn.map(({ offer }) => offer.id));

@@ -2,14 +2,14 @@ import type { Hours } from '@dwj/core/contract/me';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HintNote } from '~/components/hours/HintNote';
 import { HoursForm } from '~/components/hours/HoursForm';
 import { LeaveSheet } from '~/components/ui/LeaveSheet';
-import { useFormat } from '~/hooks/useFormat';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useOfferAccess } from '~/hooks/useOfferAccess';
 import { useOfferChart } from '~/hooks/useOfferChart';
 import { useSaveHours } from '~/hooks/useSaveHours';
-import { applyHint, blocksOn, sameHours, showTimes, type HintParams } from '~/utils/week-edits';
+import { applyHint, sameHours, type HintParams } from '~/utils/week-edits';
 
 export default function HoursRoute() {
   const { me, lock } = useOfferAccess();
@@ -18,7 +18,6 @@ export default function HoursRoute() {
 
 function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: boolean }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const params = useLocalSearchParams<HintParams>();
   const [hinted] = useState(() => applyHint(saved, params));
   const [edited, setEdited] = useState<Required<Hours>>();
@@ -32,16 +31,6 @@ function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: bo
     if (done) router.dismissTo('/');
   }, [done]);
 
-  const weekday = Number(params.day);
-  const filledIn =
-    hinted &&
-    (params.day
-      ? t('hours.filledDay', {
-          day: format.weekday(weekday),
-          times: blocksOn(hinted.availability, weekday).map(showTimes).join(', '),
-        })
-      : t('hours.filledRadius', { km: hinted.radiusKm }));
-
   return (
     <>
       <HoursForm
@@ -52,7 +41,10 @@ function HoursEditor({ saved, canCount }: { saved: Required<Hours>; canCount: bo
         busy={save.busy}
         error={save.failure}
         onChange={setEdited}
-        note={edited ? undefined : filledIn}
+        note={
+          hinted &&
+          !edited && <HintNote hinted={hinted} weekday={Number(params.day)} chart={chart} />
+        }
         onSubmit={save.run}
       />
       <LeaveSheet guard={guard} message={t('hours.staysAsItWas')} />

@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { OfferChart } from '~/hooks/useOfferChart';
 import { ActionButton } from '../ui/ActionButton';
-import { Note } from '../ui/Banner';
 import type { HeaderProps } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { FieldError } from '../ui/TextField';
@@ -19,7 +18,7 @@ type HoursFormProps = HeaderProps & {
   busy?: boolean;
   error?: string;
   /** Shown over the button, where it can come and go without moving the form. */
-  note?: string;
+  note?: ReactNode;
   /** Offer counts for the hours on screen, where there is an account to count them for. */
   chart?: OfferChart;
   /** Shown above the form. */
@@ -55,7 +54,7 @@ export function HoursForm(props: HoursFormProps) {
       {...header}
       footer={
         <>
-          {note && <Note icon="lightbulb-on-outline" tone="success" message={note} />}
+          {note}
           <FieldError message={error} />
           <ActionButton label={submitLabel} busy={busy} onPress={() => onSubmit(hours)} />
         </>

@@ -5,7 +5,7 @@ import { View, type FlatList, type ViewToken } from 'react-native';
 import { useFingerDown } from '~/hooks/useFingerDown';
 import type { Offers } from '~/hooks/useOffers';
 import { useSteadyRows } from '~/hooks/useSteadyRows';
-import { compareOffers } from '~/utils/offer-order';
+import { afterEveryOffer, compareOffers } from '~/utils/offer-order';
 import type { OfferRow } from '~/utils/steady-rows';
 import { ActionButton } from '../ui/ActionButton';
 import { HeldHeight } from '../ui/HeldHeight';
@@ -51,7 +51,10 @@ export function OfferList({
   const finger = useFingerDown();
   const [scrolled, setScrolled] = useState(false);
   const [lastInView, setLastInView] = useState<Offer>();
-  const pinnedThrough = finger.down || scrolled ? lastInView : undefined;
+  // Her finger may land before the list has said what is in view, or on a hint below every card.
+  const pinsAll = finger.down && (!lastInView || parts.missed);
+  const inView = finger.down || scrolled ? lastInView : undefined;
+  const pinnedThrough = pinsAll ? afterEveryOffer : inView;
   const { rows, waiting } = useSteadyRows(offers.data, pinnedThrough, !onScreen);
   const refreshControl = useRefreshControl(parts.onRefresh);
 

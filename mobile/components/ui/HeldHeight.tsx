@@ -7,7 +7,8 @@ export function HeldHeight({ held, children }: { held: boolean; children: ReactN
   return (
     <View
       style={held && { height, overflow: 'hidden' }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      // A browser measures a covered screen as 0 high.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}>
       {children}
     </View>
   );

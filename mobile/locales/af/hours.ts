@@ -33,5 +33,6 @@ export default {
   },
   filledRadius: 'Ons het jou afstand na {{km}} km verander. Stoor om die aanbiedinge te sien.',
   filledDay: 'Ons het {{day}} na {{times}} verander. Stoor om die aanbiedinge te sien.',
+  hintGone: 'Daardie aanbiedinge is nie meer beskikbaar nie.',
   staysAsItWas: 'Jou ure en afstand bly soos hulle was.',
 } satisfies Words<typeof english>;

@@ -30,5 +30,6 @@ export default {
   },
   filledRadius: 'We changed your distance to {{km}} km. Save to see the offers.',
   filledDay: 'We changed {{day}} to {{times}}. Save to see the offers.',
+  hintGone: 'Those offers are no longer available.',
   staysAsItWas: 'Your hours and distance will stay as they were.',
 };

@@ -33,5 +33,6 @@ export default {
   },
   filledRadius: 'Sitshintshe umgama wakho waba yi-{{km}} km. Gcina ukuze ubone amathuba.',
   filledDay: 'Sitshintshe {{day}} kwaba ngu-{{times}}. Gcina ukuze ubone amathuba.',
+  hintGone: 'Loo mathuba awasafumaneki.',
   staysAsItWas: 'Iiyure nomgama wakho ziya kuhlala njengoko bezinjalo.',
 } satisfies Words<typeof english>;

@@ -33,5 +33,6 @@ export default {
   },
   filledRadius: 'Sishintshe ibanga lakho laba ngu-{{km}} km. Londoloza ukuze ubone amathuba.',
   filledDay: 'Sishintshe {{day}} kwaba ngu-{{times}}. Londoloza ukuze ubone amathuba.',
+  hintGone: 'Lawo mathuba awasatholakali.',
   staysAsItWas: 'Amahora nebanga lakho kuzohlala kunjengoba bekunjalo.',
 } satisfies Words<typeof english>;
