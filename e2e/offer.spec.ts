@@ -185,21 +185,27 @@ test.describe('on a phone in Los Angeles whose clock is 3 hours fast', () => {
   });
 });
 
-test('the countdown rights itself when the phone’s clock is set while she looks', async ({
-  page,
-  world,
-}) => {
-  await page.clock.install({ time: startOfTest });
-  await world.postOffer({ expiresAt: january(8, '12:00') });
-  const { text, accept } = offerPage(page);
-  const list = offersPage(page);
-  await list.openLive();
-  await list.card('Rosebank').click();
-  await page.waitForLoadState('networkidle');
+for (const visibility of ['visible', 'hidden']) {
+  test(`the countdown rights itself when the phone’s clock is set with the app ${visibility}`, async ({
+    page,
+    world,
+  }) => {
+    await page.clock.install({ time: startOfTest });
+    await world.postOffer({ expiresAt: january(8, '12:00') });
+    const { text, accept } = offerPage(page);
+    const list = offersPage(page);
+    await list.openLive();
+    await list.card('Rosebank').click();
+    await page.waitForLoadState('networkidle');
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibility);
 
-  const asked = page.waitForResponse('**/api/me');
-  await page.clock.setSystemTime(january(8, '13:00'));
-  await asked;
-  await expect(text('2 h left to answer')).toBeVisible();
-  await expect(accept).toBeEnabled();
-});
+    const asked = page.waitForResponse('**/api/me');
+    await page.clock.setSystemTime(january(8, '13:00'));
+    await asked;
+    await expect(text('2 h left to answer')).toBeVisible();
+    await expect(accept).toBeEnabled();
+  });
+}

@@ -58,7 +58,7 @@ function createLocalGateway(): PushGateway {
       onUnreachable: () => readAgain(['offers']),
     });
     // Any answer carries the server's time, which puts her countdowns right.
-    const stopWatchingClock = watchForClockJumps(() => readAgain(['me']));
+    const stopWatchingClock = watchForClockJumps(() => deliver({ type: 'missed', topics: ['me'] }));
     return () => {
       stopWatchingClock();
       socket.close();
