@@ -48,12 +48,7 @@ test('no card moves under her finger', async ({ page, context, world, helper: _ 
   const screen = offersPage(page);
   await screen.openLive();
   const held = screen.card('Held');
-  const place = await held.boundingBox();
-  const touch = await context.newCDPSession(page);
-  await touch.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{ x: 100, y: (place?.y ?? 0) + 30 }],
-  });
+  const { place, lift } = await screen.touch(held);
 
   await world.withdraw(first.id);
   await world.postOffer({ suburb: 'Earlier' });
@@ -64,14 +59,13 @@ test('no card moves under her finger', async ({ page, context, world, helper: _ 
   await page.clock.runFor(5000);
   expect(await held.boundingBox()).toEqual(place);
 
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await lift();
   await screen.expectSuburbs(['Earlier', 'Held']);
   await expect(screen.text('Offer no longer available')).toBeHidden();
 });
 
 test('no hint moves under her finger, and one whose offer has gone says so', async ({
   page,
-  context,
   world,
   helper: _,
 }) => {
@@ -81,16 +75,11 @@ test('no hint moves under her finger, and one whose offer has gone says so', asy
   const screen = offersPage(page);
   await screen.openLive();
   const hint = screen.button(/1 more within 9 km/);
-  const place = await hint.boundingBox();
-  const touch = await context.newCDPSession(page);
-  await touch.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{ x: 100, y: (place?.y ?? 0) + 30 }],
-  });
+  const { place, lift } = await screen.touch(hint);
   await world.postOffer({ suburb: 'Later', ...morningOf(12) });
   await expect.poll(raised).toHaveLength(1);
   expect(await hint.boundingBox()).toEqual(place);
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await lift();
   await screen.expectSuburbs(['Rosebank', 'Later']);
 
   await world.withdraw(farther.id);

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { january } from './world';
 
 export const morningOf = (day: number) => ({
@@ -28,6 +28,19 @@ export function offersPage(page: Page) {
       page.on('response', (response) => (reads += Number(response.url().endsWith('/api/offers'))));
       await page.goto('/');
       await expect.poll(() => reads).toBeGreaterThan(1);
+    },
+
+    /** Rests a finger on it. Gives where it was, and the way to lift the finger without a tap. */
+    async touch(target: Locator) {
+      const place = await target.boundingBox();
+      const input = await page.context().newCDPSession(page);
+      await input.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ x: 100, y: (place?.y ?? 0) + 30 }],
+      });
+      const lift = () =>
+        input.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+      return { place, lift };
     },
 
     async setTimes(start: string, end: string) {
